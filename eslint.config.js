@@ -1,0 +1,89 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const typescriptEslint = require('typescript-eslint');
+
+// Each layer of src/ may import only the layers after it.
+const LAYERS = [
+  'Root.tsx',
+  'app',
+  'features',
+  'components',
+  'theme',
+  'state',
+  'services',
+  'api',
+  'domain',
+].map((layer) => `./src/${layer}`);
+
+const importZones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: layer,
+    from: LAYERS.slice(0, index + 1),
+    message: 'Imports run down the layers of src/, never up.',
+  })),
+  { target: './src', from: './server', message: 'The app reaches the server only over HTTP.' },
+  {
+    target: './server',
+    from: './src',
+    except: ['./domain'],
+    message: 'The server imports only src/domain.',
+  },
+  {
+    target: ['./src', './server', './index.tsx'],
+    from: ['./dev', './test', './bench'],
+    message: 'Shipped code must not import dev/, test/ or bench/.',
+  },
+];
+
+const rootImportRestrictions = ['lodash', 'date-fns', 'lucide-react-native'].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import the single module: the package root bundles the whole library.',
+}));
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'ios', 'android', '**/.expo', 'test-results', 'playwright-report'] },
+  expoConfig,
+  {
+    settings: {
+      'import/resolver': {
+        typescript: { extensions: ['.ts', '.tsx', '.native.ts', '.native.tsx', '.js', '.json'] },
+      },
+    },
+    // tsc checks these, and much faster.
+    rules: {
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    languageOptions: { parser: typescriptEslint.parser },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'max-lines': ['error', 500],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}', 'server/**/*.ts', 'index.tsx'],
+    ignores: ['**/*.test.ts'],
+    rules: { 'import/no-restricted-paths': ['error', { zones: importZones }] },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['**/*.d.ts'],
+    rules: {
+      '@typescript-eslint/consistent-type-definitions': ['error', 'type'],
+      '@typescript-eslint/no-restricted-imports': ['error', { paths: rootImportRestrictions }],
+      'no-console': 'error',
+    },
+  },
+  // Playwright fixtures receive a callback named `use`, which is not a React hook.
+  { files: ['test/e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+]);

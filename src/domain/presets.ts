@@ -1,0 +1,22 @@
+import { type Equipment, EQUIPMENT_VALUES, type MuscleGroup } from './tags';
+
+export type TagPreset<Value> = { label: string; values: Value[] };
+
+const PUSH_GROUPS: MuscleGroup[] = ['chest', 'shoulders', 'triceps'];
+const PULL_GROUPS: MuscleGroup[] = ['back', 'biceps'];
+const LEG_GROUPS: MuscleGroup[] = ['quads', 'hamstrings', 'glutes'];
+
+export const MUSCLE_GROUP_PRESETS: TagPreset<MuscleGroup>[] = [
+  { label: 'Push', values: PUSH_GROUPS },
+  { label: 'Pull', values: PULL_GROUPS },
+  { label: 'Legs', values: LEG_GROUPS },
+  { label: 'Upper', values: [...PUSH_GROUPS, ...PULL_GROUPS] },
+  { label: 'Core', values: ['core'] },
+  { label: 'Full body', values: ['fullBody'] },
+];
+
+export const EQUIPMENT_PRESETS: TagPreset<Equipment>[] = [
+  { label: 'Home', values: ['none'] },
+  { label: 'Dumbbells', values: ['dumbbells'] },
+  { label: 'Full gym', values: EQUIPMENT_VALUES.filter((value) => value !== 'none') },
+];

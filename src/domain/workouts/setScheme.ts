@@ -1,0 +1,26 @@
+import type { Exercise } from '../exercises/exercise';
+import type { Difficulty, Goal } from '../tags';
+import { SECONDS_PER_REP } from './duration';
+
+export type SetScheme = { sets: number; reps: number };
+
+const SET_SCHEME_BY_GOAL: Record<Goal, SetScheme> = {
+  strength: { sets: 5, reps: 5 },
+  muscle: { sets: 4, reps: 10 },
+  fatLoss: { sets: 3, reps: 15 },
+};
+
+export function getSetScheme(goal: Goal, difficulty?: Difficulty): SetScheme {
+  const { sets, reps } = SET_SCHEME_BY_GOAL[goal];
+  return { sets: difficulty === 'beginner' ? sets - 1 : sets, reps };
+}
+
+/** Returns "10", or "30 s" for a hold. */
+export function formatReps(reps: number, exercise?: Pick<Exercise, 'isHold'>): string {
+  return exercise?.isHold ? `${reps * SECONDS_PER_REP} s` : String(reps);
+}
+
+/** Returns "4 × 10", or "4 × 30 s" for a hold. */
+export function formatSetScheme(scheme: SetScheme, exercise?: Pick<Exercise, 'isHold'>): string {
+  return `${scheme.sets} × ${formatReps(scheme.reps, exercise)}`;
+}
