@@ -1,0 +1,33 @@
+import { matchesExerciseFilters, type TagFilters } from '../filters';
+import type { Exercise } from './exercise';
+import { buildSearchIndex, type SearchIndex } from './search/buildSearchIndex';
+import { rankExercises } from './search/rankExercises';
+import { resolveQueryTerms } from './search/resolveQueryTerms';
+import { splitIntoWords } from './search/tokenize';
+
+const MAX_QUERY_LENGTH = 100;
+
+type ExerciseFilters = Partial<Pick<TagFilters, 'muscleGroups' | 'equipment'>>;
+
+// Ids are slugs of the names, so they sort alike without the cost of localeCompare on Hermes.
+function compareByPopularity(first: Exercise, second: Exercise): number {
+  return second.popularity - first.popularity || (first.id < second.id ? -1 : 1);
+}
+
+/**
+ * Returns a search over `catalogue`, best hit first. A query without words lists every exercise
+ * that passes the filters, staples first. The index is built by the first query that needs it.
+ */
+export function createExerciseSearch(catalogue: readonly Exercise[]) {
+  const sortedCatalogue = [...catalogue].sort(compareByPopularity);
+  let index: SearchIndex | undefined;
+
+  return function searchExercises(query: string, filters: ExerciseFilters = {}): Exercise[] {
+    const isIncluded = (exercise: Exercise) => matchesExerciseFilters(exercise, filters);
+    const words = splitIntoWords(query.trimStart().slice(0, MAX_QUERY_LENGTH));
+    if (words.length === 0) return sortedCatalogue.filter(isIncluded);
+
+    index ??= buildSearchIndex(sortedCatalogue);
+    return rankExercises(resolveQueryTerms(words, index.spellings), index).filter(isIncluded);
+  };
+}
