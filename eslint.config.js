@@ -66,6 +66,14 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          'newlines-between': 'always',
+        },
+      ],
       'max-lines': ['error', 500],
     },
   },
@@ -82,6 +90,11 @@ module.exports = defineConfig([
       '@typescript-eslint/no-restricted-imports': ['error', { paths: rootImportRestrictions }],
       'no-console': 'error',
     },
+  },
+  // These files run in Node, where process.env is an ordinary object.
+  {
+    files: ['app.config.ts', '{server,scripts,bench,test}/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   // Playwright fixtures receive a callback named `use`, which is not a React hook.
   { files: ['test/e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },

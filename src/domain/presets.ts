@@ -20,3 +20,15 @@ export const EQUIPMENT_PRESETS: TagPreset<Equipment>[] = [
   { label: 'Dumbbells', values: ['dumbbells'] },
   { label: 'Full gym', values: EQUIPMENT_VALUES.filter((value) => value !== 'none') },
 ];
+
+/** Returns the preset that holds exactly `values`, in any order. */
+export function findPreset<Value>(
+  presets: readonly TagPreset<Value>[],
+  values: readonly Value[],
+): TagPreset<Value> | undefined {
+  return presets.find(
+    (preset) =>
+      preset.values.length === values.length &&
+      preset.values.every((value) => values.includes(value)),
+  );
+}

@@ -1,13 +1,10 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 
 import type { Services } from './types';
+import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
-  const services = useContext(ServicesContext);
-  if (!services) {
-    throw new Error('useServices was called outside a ServicesContext provider');
-  }
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesContext');
 }

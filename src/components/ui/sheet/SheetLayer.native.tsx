@@ -1,0 +1,34 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useEffect } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+
+import { type InputComponent, InputComponentContext } from '../InputBox';
+import { useSheetRegistration } from './SheetHost';
+import type { SheetLayerProps } from './types';
+
+/**
+ * A portal rather than a Modal: iOS cannot present a dialog, the photo picker or the share sheet
+ * while a Modal is being dismissed.
+ */
+export function SheetLayer({ onClose, children }: SheetLayerProps) {
+  useSheetRegistration();
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <Portal>
+      <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+        <InputComponentContext value={BottomSheetTextInput as InputComponent}>
+          {children}
+        </InputComponentContext>
+      </View>
+    </Portal>
+  );
+}

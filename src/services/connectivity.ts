@@ -1,0 +1,21 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+
+import type { Connectivity } from './types';
+
+// Requests to the API show whether it is reachable; NetInfo's own probe would call a third party.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const connectivity: Connectivity = {
+  subscribeToNetwork(listener) {
+    return NetInfo.addEventListener((state) => listener(state.isConnected !== false));
+  },
+  subscribeToForeground(listener) {
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') {
+        listener();
+      }
+    });
+    return () => subscription.remove();
+  },
+};
