@@ -1,4 +1,4 @@
-import type { ErrorCode, FieldMessages } from '@/domain/errors';
+import { type ErrorCode, type FieldMessages, OFFLINE_MESSAGE } from '@/domain/errors';
 
 /** A failed request in serialisable form. `offline` and `timeout` mean that no reply arrived. */
 export type RequestFailure = {
@@ -6,6 +6,18 @@ export type RequestFailure = {
   /** Suitable for display to the member. */
   message: string;
   fields?: FieldMessages;
+};
+
+export const OFFLINE_FAILURE: RequestFailure = { code: 'offline', message: OFFLINE_MESSAGE };
+
+export const TIMEOUT_FAILURE: RequestFailure = {
+  code: 'timeout',
+  message: 'This is taking too long. Check your connection and try again.',
+};
+
+export const UNAVAILABLE_FAILURE: RequestFailure = {
+  code: 'unavailable',
+  message: "Setfolk isn't answering right now. Try again in a moment.",
 };
 
 export class RequestError extends Error {
@@ -16,4 +28,8 @@ export class RequestError extends Error {
     this.name = 'RequestError';
     this.failure = failure;
   }
+}
+
+export function hasFailureCode(error: unknown, ...codes: RequestFailure['code'][]): boolean {
+  return error instanceof RequestError && codes.includes(error.failure.code);
 }

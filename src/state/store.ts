@@ -1,0 +1,73 @@
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+
+import type { Services } from '@/services/types';
+
+import { cacheSlice } from './cache/cacheSlice';
+import { accountClosed, authSlice } from './core/authSlice';
+import { createMutex } from './core/concurrency';
+import { deviceSlice } from './core/deviceSlice';
+import { documentsSlice } from './core/documentsSlice';
+import { scheduleRetry } from './core/scheduler';
+import type { AppThunk, DeviceScope, RootState } from './core/types';
+import { outboxSlice } from './outbox/outboxSlice';
+import { REMOTE_TAGS, remoteApi } from './remoteApi';
+import { createDeviceStorage } from './storage/createDeviceStorage';
+import { selectIsOffline } from './sync';
+
+function createListeners(device: DeviceScope) {
+  const { middleware, startListening } = createListenerMiddleware<RootState>();
+  startListening({
+    actionCreator: accountClosed,
+    effect: () => device.dispatch(remoteApi.util.resetApiState()),
+  });
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectIsOffline(previousState) && !selectIsOffline(state),
+    effect: () => device.dispatch(remoteApi.util.invalidateTags(REMOTE_TAGS)),
+  });
+  // The system reports no reconnect after a hung connection, so retries probe for it.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      !selectIsOffline(previousState) && selectIsOffline(state),
+    effect: () => {
+      if (device.account.current) {
+        scheduleRetry(device.account.current);
+      }
+    },
+  });
+  return middleware;
+}
+
+/** Creates the store. Dispatch `startApp()` once to load it. */
+export function createSetfolkStore(services: Services) {
+  const device: DeviceScope = {
+    services,
+    storage: createDeviceStorage(services.storage),
+    dispatch: (action): void => void store.dispatch(action),
+    getState: (): RootState => store.getState(),
+    account: { current: null, runExclusive: createMutex() },
+  };
+  const store = configureStore({
+    reducer: combineSlices(
+      authSlice,
+      deviceSlice,
+      cacheSlice,
+      outboxSlice,
+      documentsSlice,
+      remoteApi,
+    ),
+    middleware: (getDefaultMiddleware) =>
+      // Both development checks would traverse the catalogue and the history on every action.
+      getDefaultMiddleware({
+        thunk: { extraArgument: device },
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(createListeners(device))
+        .concat(remoteApi.middleware),
+  });
+  return store;
+}
+
+export type SetfolkStore = ReturnType<typeof createSetfolkStore>;
+export type { AppThunk, RootState };

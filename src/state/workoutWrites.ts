@@ -1,0 +1,127 @@
+import { RequestError } from '@/api/RequestError';
+import { NAME_TAKEN_MESSAGE } from '@/domain/errors';
+import { toNameKey } from '@/domain/text';
+import { isSameContent } from '@/domain/workouts/content';
+import { type WorkoutContent, WorkoutContentSchema } from '@/domain/workouts/workout';
+
+import { selectSyncedWorkout } from './cache/selectors';
+import { editOutboxAndSend, enqueueWrites } from './core/scheduler';
+import { removeStoredPhoto } from './core/storedPhotos';
+import { createAccountThunk, parseInput } from './core/tasks';
+import type { AccountScope } from './core/types';
+import type { Write } from './outbox/entry';
+import { appendWrites } from './outbox/persistence';
+import { StorageFullError } from './storage/createDeviceStorage';
+import { selectCachedWorkout, selectOwnWorkouts } from './workouts';
+
+export type PhotoChange =
+  { kind: 'kept' } | { kind: 'removed' } | { kind: 'replaced'; photoId: string };
+
+type WorkoutEdit = {
+  workoutId: string;
+  /** The content as it was when the member began to edit. Keep it in the draft. */
+  original: WorkoutContent;
+  content: WorkoutContent;
+  photo?: PhotoChange;
+};
+
+/** Throws `nameTaken` if an own workout other than `workoutId` has `name`. */
+export function assertNameIsFree(scope: AccountScope, workoutId: string, name: string): void {
+  const nameKey = toNameKey(name);
+  if (
+    selectOwnWorkouts(scope.getState()).some(
+      ({ id, nameLower }) => id !== workoutId && nameLower === nameKey,
+    )
+  ) {
+    throw new RequestError({
+      code: 'nameTaken',
+      message: NAME_TAKEN_MESSAGE,
+      fields: { name: NAME_TAKEN_MESSAGE },
+    });
+  }
+}
+
+function enqueueWorkoutWrites(scope: AccountScope, writes: Write[]): Promise<void> {
+  return editOutboxAndSend(scope, (entries) => {
+    // Checked under the outbox's lock, so that a double tap cannot queue one name twice.
+    for (const write of writes) {
+      if ('content' in write) {
+        assertNameIsFree(scope, write.recordId, write.content.name);
+      }
+    }
+    return appendWrites(scope, entries, writes);
+  });
+}
+
+/**
+ * Queued. Resolves to the workout's id, or fails with `nameTaken`, `invalidInput` or `storageFull`.
+ * `workoutId` defaults to a new UUID, and must never have been saved before.
+ */
+export function createWorkout(input: {
+  content: WorkoutContent;
+  photoId?: string | null;
+  workoutId?: string;
+}) {
+  return createAccountThunk(async (scope) => {
+    const recordId = input.workoutId ?? scope.services.generateUuid();
+    const writes: Write[] = [
+      { kind: 'createWorkout', recordId, content: parseInput(WorkoutContentSchema, input.content) },
+    ];
+    if (input.photoId) {
+      writes.push({ kind: 'uploadPhoto', recordId, photoId: input.photoId });
+    }
+    await enqueueWorkoutWrites(scope, writes);
+    return recordId;
+  });
+}
+
+/**
+ * Queued. Fails like `createWorkout`. If the server's copy is no longer `original`, the edit
+ * appears in `selectRefusedWrites`.
+ */
+export function updateWorkout({ workoutId: recordId, photo, ...edit }: WorkoutEdit) {
+  return createAccountThunk((scope) => {
+    const original = parseInput(WorkoutContentSchema, edit.original);
+    const content = parseInput(WorkoutContentSchema, edit.content);
+    const writes: Write[] = [];
+    if (!isSameContent(original, content)) {
+      writes.push({ kind: 'updateWorkout', recordId, content, ancestors: [original] });
+    }
+    if (photo?.kind === 'replaced') {
+      writes.push({ kind: 'uploadPhoto', recordId, photoId: photo.photoId });
+    } else if (photo?.kind === 'removed') {
+      writes.push({ kind: 'deletePhoto', recordId });
+    }
+    return enqueueWorkoutWrites(scope, writes);
+  });
+}
+
+/** Queued. Also cancels the workout's pending photo. */
+export function deleteWorkout(workoutId: string) {
+  return createAccountThunk((scope) => {
+    const state = scope.getState();
+    const releasedNames = [
+      selectSyncedWorkout(state, workoutId),
+      selectCachedWorkout(state, workoutId),
+    ].flatMap((workout) => workout?.name ?? []);
+    return enqueueWrites(scope, { kind: 'deleteWorkout', recordId: workoutId, releasedNames });
+  });
+}
+
+/** Keeps a picked photo across restarts, and resolves to its id for the draft and the writes above. */
+export function storeDraftPhoto(temporaryUri: string) {
+  return createAccountThunk(async ({ services, storage, keys }) => {
+    const photoId = services.generateUuid();
+    // The key records the file's owner, so that deleting the account removes the file.
+    await storage.writeItem(keys.photoPrefix + photoId, photoId);
+    await services.photoStore.storePhoto(photoId, temporaryUri).catch((error: unknown) => {
+      throw new StorageFullError(error);
+    });
+    return photoId;
+  });
+}
+
+/** Removes a photo that a draft no longer uses. Safe after a save: a queued photo stays. */
+export function releaseDraftPhoto(photoId: string) {
+  return createAccountThunk((scope) => scope.runExclusive(() => removeStoredPhoto(scope, photoId)));
+}
