@@ -1,10 +1,17 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
 import type { Exercise } from '../exercise';
-import { EQUIPMENT_TERMS, MINOR_TERMS, MUSCLE_TERMS, SYNONYMS } from './gymVocabulary';
+import {
+  EQUIPMENT_TERMS,
+  MINOR_TERMS,
+  MUSCLE_TERMS,
+  PATTERN_TERMS,
+  SYNONYMS,
+} from './gymVocabulary';
 import { expandSynonym, splitIntoWords } from './tokenize';
 
-const MOVEMENT_TERM_WEIGHT = 3;
+const MOVEMENT_TERM_WEIGHT = 4;
+const EQUIPMENT_TERM_WEIGHT = 3;
 const DEFAULT_TERM_WEIGHT = 2;
 const MINOR_TERM_WEIGHT = 1;
 
@@ -12,7 +19,7 @@ export type IndexedExercise = {
   exercise: Exercise;
   /** Position in the indexed list, which breaks ties. */
   position: number;
-  /** The terms of the name, then those of each alias. */
+  /** The distinct terms of the name, then those of each alias. */
   names: string[][];
 };
 
@@ -24,18 +31,24 @@ export type SearchIndex = {
 };
 
 function toIndexedExercise(exercise: Exercise, position: number): IndexedExercise {
-  const names = [exercise.name, ...exercise.aliases].map((name) =>
-    splitIntoWords(name).flatMap(expandSynonym),
-  );
+  const names = [exercise.name, ...exercise.aliases].map((name) => [
+    ...new Set(splitIntoWords(name).flatMap(expandSynonym)),
+  ]);
   return { exercise, position, names };
+}
+
+function getTagTerms({ equipment, muscleGroups, pattern }: Exercise): string[] {
+  return [
+    ...equipment.map((value) => EQUIPMENT_TERMS[value]),
+    ...MUSCLE_TERMS[muscleGroups[0]],
+    ...(PATTERN_TERMS[pattern] ?? []),
+  ];
 }
 
 function groupByTerm(entries: IndexedExercise[]): Map<string, IndexedExercise[]> {
   const exercisesByTerm = new Map<string, IndexedExercise[]>();
   for (const entry of entries) {
-    const { equipment, muscleGroups } = entry.exercise;
-    const tagTerms = equipment.map((value) => EQUIPMENT_TERMS[value]);
-    for (const term of new Set(MUSCLE_TERMS[muscleGroups[0]].concat(...tagTerms, ...entry.names))) {
+    for (const term of new Set(getTagTerms(entry.exercise).concat(...entry.names))) {
       const group = exercisesByTerm.get(term);
       if (group) group.push(entry);
       else exercisesByTerm.set(term, [entry]);
@@ -56,19 +69,24 @@ function collectSpellings(entries: IndexedExercise[], terms: Iterable<string>) {
   return SearchableMap.from(spellings);
 }
 
+// Weighting by rarity, as full-text search does, would let "paused" outweigh "deadlift".
+function collectTermWeights(entries: IndexedExercise[]): Map<string, number> {
+  const weights = new Map<string, number>();
+  // A name ends in its movement: press, row, curl.
+  const movementTerms = entries.flatMap(({ names }) => names[0]?.slice(-1) ?? []);
+  for (const term of movementTerms) weights.set(term, MOVEMENT_TERM_WEIGHT);
+  for (const term of Object.values(EQUIPMENT_TERMS)) weights.set(term, EQUIPMENT_TERM_WEIGHT);
+  for (const term of MINOR_TERMS) weights.set(term, MINOR_TERM_WEIGHT);
+  return weights;
+}
+
 export function buildSearchIndex(exercises: readonly Exercise[]): SearchIndex {
   const entries = exercises.map(toIndexedExercise);
   const exercisesByTerm = groupByTerm(entries);
-  // A name ends in its movement: press, row, curl. Weighting by rarity, as full-text search does,
-  // would let "paused" outweigh "deadlift".
-  const movementTerms = new Set(entries.map(({ names }) => names[0]?.at(-1)));
-
+  const termWeights = collectTermWeights(entries);
   return {
     spellings: collectSpellings(entries, exercisesByTerm.keys()),
     exercisesByTerm,
-    getTermWeight(term) {
-      if (MINOR_TERMS.has(term)) return MINOR_TERM_WEIGHT;
-      return movementTerms.has(term) ? MOVEMENT_TERM_WEIGHT : DEFAULT_TERM_WEIGHT;
-    },
+    getTermWeight: (term) => termWeights.get(term) ?? DEFAULT_TERM_WEIGHT,
   };
 }

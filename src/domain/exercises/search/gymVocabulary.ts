@@ -5,7 +5,6 @@ import type { Equipment, MuscleGroup } from '../../tags';
 /** Shorthand, synonyms and habitual misspellings, with the catalogue's wording for each. */
 export const SYNONYMS: ReadonlyMap<string, string> = new Map(
   Object.entries({
-    '1': 'single',
     abdominal: 'ab',
     abductor: 'abduction',
     adductor: 'adduction',
@@ -54,30 +53,30 @@ export const SYNONYMS: ReadonlyMap<string, string> = new Map(
 );
 
 /** Grammar and training-log notes, which say nothing about which exercise is meant. */
-export const STOP_WORDS: ReadonlySet<string> = new Set(
-  'a and for in of on the to with attachment exercise heavy light rep resistance set slow'.split(
-    ' ',
-  ),
-);
+export const STOP_WORDS: ReadonlySet<string> = new Set([
+  ...'a and for in of on per the to with'.split(' '),
+  ...'attachment exercise resistance'.split(' '),
+  ...'day heavy light max min rep rir rpe sec set slow top'.split(' '),
+]);
 
 /** Words that lifters add to a name or leave out of it without meaning another movement. */
 export const MINOR_TERMS: ReadonlySet<string> = new Set(
-  'alternating arm bar flat full grip kneeling lying seated standing weighted'.split(' '),
+  'alternating arm bar flat full grip kneeling lying seated standing'.split(' '),
 );
 
 /** Terms that find an exercise by its equipment, even where no name of it has them. */
-export const EQUIPMENT_TERMS: Record<Equipment, string[]> = {
-  none: ['bodyweight'],
-  dumbbells: ['dumbbell'],
-  barbell: ['barbell'],
-  machines: ['machine'],
-  cables: ['cable'],
-  kettlebell: ['kettlebell'],
-  bands: ['band'],
-  bench: ['bench'],
+export const EQUIPMENT_TERMS: Record<Equipment, string> = {
+  none: 'bodyweight',
+  dumbbells: 'dumbbell',
+  barbell: 'barbell',
+  machines: 'machine',
+  cables: 'cable',
+  kettlebell: 'kettlebell',
+  bands: 'band',
+  bench: 'bench',
 };
 
-/** Terms that find an exercise by its main muscle group. */
+/** Terms that find an exercise by its main muscle group. The first is the group's name. */
 export const MUSCLE_TERMS: Record<MuscleGroup, string[]> = {
   chest: ['chest', 'pec'],
   back: ['back', 'lat'],
@@ -90,4 +89,14 @@ export const MUSCLE_TERMS: Record<MuscleGroup, string[]> = {
   glutes: ['glute', 'hip'],
   calves: ['calf'],
   fullBody: ['full', 'body'],
+};
+
+/** Terms for muscles and kinds of training that have no muscle group of their own. */
+export const PATTERN_TERMS: Partial<Record<Exercise['pattern'], string[]>> = {
+  conditioning: ['cardio', 'conditioning'],
+  olympicLift: ['olympic'],
+  shrug: ['trap'],
+  trunkLateral: ['oblique'],
+  trunkRotation: ['oblique'],
+  wristCurl: ['forearm'],
 };

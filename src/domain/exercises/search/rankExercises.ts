@@ -1,87 +1,108 @@
 import type { Exercise } from '../exercise';
 import type { IndexedExercise, SearchIndex } from './buildSearchIndex';
+import { MUSCLE_TERMS } from './gymVocabulary';
 import type { QueryTerm } from './resolveQueryTerms';
 
 /** Share of a term's weight when a tag or another alias has it, but not the name being scored. */
-const INDIRECT_MATCH_FACTOR = 0.8;
-/** Share of a term's weight when a whole word matches only as a prefix: "lat" in "lateral". */
-const PREFIX_MATCH_FACTOR = 0.7;
-/** Awarded in proportion to how much of a name the query covers, so that plain names lead. */
-const NAME_COVERAGE_BONUS = 3;
-const WHOLE_NAME_BONUS = 1;
-const WORD_ORDER_BONUS = 0.1;
-const POPULARITY_BONUS = 0.4;
+const INDIRECT_MATCH_FACTOR = 0.85;
+/** Scaled by the Jaccard similarity of name and query, so that a plain name leads its variants. */
+const SIMILARITY_BONUS = 2;
+/** For a name with the query's terms and no others, in the query's order. */
+const IDENTICAL_NAME_BONUS = 1;
+/** For each pair of terms that is adjacent in both: "low to high" is not "high to low". */
+const WORD_ORDER_BONUS = 0.02;
+/** For the name that the list displays, as opposed to an alias. */
+const DISPLAYED_NAME_BONUS = 0.1;
+const POPULARITY_BONUS = 0.3;
+/** Above any name's score for one term, so that "back" lists the back staples first. */
+const MUSCLE_GROUP_QUERY_SCORE = 10;
 
 type WeightedTerm = QueryTerm & { weight: number };
-/** The query terms that an exercise matches, each with the score that it contributes. */
-type TermScores = Map<QueryTerm, number>;
+type WeightedQuery = { terms: WeightedTerm[]; weight: number };
+/** The query terms that an exercise matches, in query order, each with its best match factor. */
+type TermMatches = Map<WeightedTerm, number>;
 
-function addWeight(queryTerm: QueryTerm, index: SearchIndex): WeightedTerm {
-  const terms = queryTerm.exactTerm ? [queryTerm.exactTerm] : [...queryTerm.candidates];
-  return { ...queryTerm, weight: Math.max(...terms.map(index.getTermWeight)) };
+function sumWeights(terms: Iterable<WeightedTerm>): number {
+  let sum = 0;
+  for (const { weight } of terms) sum += weight;
+  return sum;
 }
 
-function findMatches(queryTerms: WeightedTerm[], index: SearchIndex) {
-  const matches = new Map<IndexedExercise, TermScores>();
-  for (const queryTerm of queryTerms) {
-    const { candidates, exactTerm, weight } = queryTerm;
-    for (const term of candidates) {
-      const score = exactTerm && term !== exactTerm ? weight * PREFIX_MATCH_FACTOR : weight;
+function toWeightedQuery(queryTerms: QueryTerm[], index: SearchIndex): WeightedQuery {
+  const terms = queryTerms.map(({ exactTerm, candidates }) => {
+    const weights = (exactTerm ? [exactTerm] : [...candidates.keys()]).map(index.getTermWeight);
+    return { exactTerm, candidates, weight: Math.max(...weights) };
+  });
+  return { terms, weight: sumWeights(terms) };
+}
+
+function findMatches(query: WeightedQuery, index: SearchIndex) {
+  const matchesByEntry = new Map<IndexedExercise, TermMatches>();
+  for (const queryTerm of query.terms) {
+    for (const [term, factor] of queryTerm.candidates) {
       for (const entry of index.exercisesByTerm.get(term) ?? []) {
-        const termScores: TermScores = matches.get(entry) ?? new Map();
-        termScores.set(queryTerm, Math.max(score, termScores.get(queryTerm) ?? 0));
-        matches.set(entry, termScores);
+        const matches: TermMatches = matchesByEntry.get(entry) ?? new Map();
+        matches.set(queryTerm, Math.max(factor, matches.get(queryTerm) ?? 0));
+        matchesByEntry.set(entry, matches);
       }
     }
   }
-  return matches;
+  return matchesByEntry;
 }
 
-function scoreName(name: string[], termScores: TermScores, termCount: number, index: SearchIndex) {
+function scoreName(name: string[], matches: TermMatches, query: WeightedQuery, index: SearchIndex) {
   let score = 0;
-  const matchedPositions: number[] = [];
-  for (const [{ candidates }, termScore] of termScores) {
-    const position = name.findIndex(
-      (term, termIndex) => candidates.has(term) && !matchedPositions.includes(termIndex),
-    );
-    if (position === -1) {
-      score += termScore * INDIRECT_MATCH_FACTOR;
+  let sharedWeight = 0;
+  let nextNameTerm: string | undefined;
+  for (const [{ candidates, weight }, factor] of matches) {
+    const term = name.find((nameTerm) => candidates.get(nameTerm) === factor);
+    if (term === undefined) {
+      score += weight * factor * INDIRECT_MATCH_FACTOR;
       continue;
     }
-    const followsPreviousMatch = position === (matchedPositions.at(-1) ?? -1) + 1;
-    score += termScore + (followsPreviousMatch ? WORD_ORDER_BONUS : 0);
-    matchedPositions.push(position);
+    score += weight * factor + (term === nextNameTerm ? WORD_ORDER_BONUS : 0);
+    sharedWeight += Math.min(weight, index.getTermWeight(term)) * factor;
+    nextNameTerm = name[name.indexOf(term) + 1];
   }
-
-  let nameWeight = 0;
-  let matchedWeight = 0;
-  name.forEach((term, position) => {
-    const weight = index.getTermWeight(term);
-    nameWeight += weight;
-    if (matchedPositions.includes(position)) matchedWeight += weight;
-  });
-  const isWholeName = matchedPositions.length === name.length && name.length === termCount;
-  return (
-    score +
-    (NAME_COVERAGE_BONUS * matchedWeight) / nameWeight +
-    (isWholeName ? WHOLE_NAME_BONUS : 0)
-  );
+  const nameWeight = name.reduce((sum, term) => sum + index.getTermWeight(term), 0);
+  const similarity = sharedWeight / (nameWeight + query.weight - sharedWeight);
+  const isIdentical =
+    name.length === query.terms.length &&
+    name.every((term, position) => term === query.terms[position]?.exactTerm);
+  return score + similarity * SIMILARITY_BONUS + (isIdentical ? IDENTICAL_NAME_BONUS : 0);
 }
 
-/**
- * Returns the best match, then every exercise that matches at least as many terms. An exercise
- * scores as its best name or alias.
- */
-export function rankExercises(queryTerms: QueryTerm[], index: SearchIndex): Exercise[] {
-  const weightedTerms = queryTerms.map((queryTerm) => addWeight(queryTerm, index));
-  const hits = [...findMatches(weightedTerms, index)]
-    .map(([{ exercise, names, position }, termScores]) => {
-      const nameScores = names.map((name) => scoreName(name, termScores, queryTerms.length, index));
-      const score = Math.max(...nameScores) + exercise.popularity * POPULARITY_BONUS;
-      return { exercise, position, score, matchCount: termScores.size };
-    })
-    .sort((first, second) => second.score - first.score || first.position - second.position);
+function scoreRelevance(
+  { exercise, names }: IndexedExercise,
+  matches: TermMatches,
+  query: WeightedQuery,
+  index: SearchIndex,
+): number {
+  const [muscleTerm] = MUSCLE_TERMS[exercise.muscleGroups[0]];
+  if (query.terms.every(({ exactTerm }) => exactTerm === muscleTerm)) {
+    return MUSCLE_GROUP_QUERY_SCORE;
+  }
+  const nameScores = names.map(
+    (name, position) =>
+      scoreName(name, matches, query, index) + (position === 0 ? DISPLAYED_NAME_BONUS : 0),
+  );
+  return Math.max(...nameScores);
+}
 
-  const minMatchCount = hits[0]?.matchCount ?? 0;
-  return hits.filter((hit) => hit.matchCount >= minMatchCount).map((hit) => hit.exercise);
+/** Returns the best match, then every exercise that matches at least as much of the query. */
+export function rankExercises(queryTerms: QueryTerm[], index: SearchIndex): Exercise[] {
+  const query = toWeightedQuery(queryTerms, index);
+  const hits = Array.from(findMatches(query, index), ([entry, matches]) => ({
+    entry,
+    score:
+      scoreRelevance(entry, matches, query, index) + entry.exercise.popularity * POPULARITY_BONUS,
+    matchedWeight: sumWeights(matches.keys()),
+  })).sort(
+    (first, second) => second.score - first.score || first.entry.position - second.entry.position,
+  );
+
+  const minMatchedWeight = hits[0]?.matchedWeight ?? 0;
+  return hits
+    .filter((hit) => hit.matchedWeight >= minMatchedWeight)
+    .map((hit) => hit.entry.exercise);
 }

@@ -1,7 +1,9 @@
 import type { SearchIndex } from './buildSearchIndex';
 
-const MIN_ABBREVIATION_LENGTH = 3;
-const MIN_TYPO_LENGTH = 4;
+/** A shorter word is neither completed nor corrected, unless it is the one being typed. */
+const MIN_INEXACT_LENGTH = 3;
+const UNFINISHED_WORD_FACTOR = 0.9;
+const ABBREVIATION_OR_TYPO_FACTOR = 0.7;
 
 type Spellings = SearchIndex['spellings'];
 
@@ -9,67 +11,86 @@ type Spellings = SearchIndex['spellings'];
 export type QueryTerm = {
   /** The candidate that the word spells in full, if any. */
   exactTerm?: string;
-  candidates: Set<string>;
+  /** Each candidate's match factor: the share of the term's weight that it earns. */
+  candidates: Map<string, number>;
 };
 
-function isSingleTerm(terms: string[]): boolean {
-  return terms.length === 1;
+function createQueryTerm(terms: string[], factor: number, exactTerm?: string): QueryTerm {
+  const candidates = new Map(terms.map((term) => [term, term === exactTerm ? 1 : factor]));
+  return { exactTerm, candidates };
+}
+
+function isSingleTerm(terms: string[] | undefined): terms is [string] {
+  return terms?.length === 1;
 }
 
 function findCompletions(prefix: string, spellings: Spellings): string[][] {
   return [...spellings.atPrefix(prefix).values()];
 }
 
-function findCorrections(word: string, spellings: Spellings): string[][] {
-  const corrections: string[][] = [];
-  // Levenshtein distance counts a transposition as two edits, so those are looked up directly.
-  for (let index = 1; index < word.length; index += 1) {
-    const swappedPair = word.charAt(index) + word.charAt(index - 1);
-    const terms = spellings.get(word.slice(0, index - 1) + swappedPair + word.slice(index + 1));
-    if (terms) corrections.push(terms);
-  }
-  if (word.length >= MIN_TYPO_LENGTH) {
-    for (const [terms] of spellings.fuzzyGet(word, 1).values()) corrections.push(terms);
-  }
-  return corrections;
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) =>
+      word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2),
+  );
 }
 
-/** Merges the shortest of `readings` by position: "leg press" or "leg pull" gives two terms. */
-function mergeReadings(readings: string[][]): QueryTerm[] {
-  if (readings.length === 0) return [];
-  const length = Math.min(...readings.map((terms) => terms.length));
-  const shortestReadings = readings.filter((terms) => terms.length === length);
-  return Array.from({ length }, (_, index) => ({
-    candidates: new Set(shortestReadings.flatMap((terms) => terms.slice(index, index + 1))),
-  }));
+function findCorrections(word: string, spellings: Spellings): string[][] {
+  if (word.length < MIN_INEXACT_LENGTH) return [];
+  // fuzzyGet counts a transposition as two edits. "prses" has lost its last s as a plural.
+  const transposed = [word, `${word}s`]
+    .flatMap(listTranspositions)
+    .map((spelling) => spellings.get(spelling))
+    .filter((terms) => terms !== undefined);
+  if (transposed.length > 0) return transposed;
+  return Array.from(spellings.fuzzyGet(word, 1).values(), ([terms]) => terms);
+}
+
+/** Merges the shortest of `termLists` by position: "leg press" or "leg curl" gives two terms. */
+function mergeTermLists(termLists: string[][]): QueryTerm[] {
+  if (termLists.length === 0) return [];
+  const length = Math.min(...termLists.map((terms) => terms.length));
+  const shortestLists = termLists.filter((terms) => terms.length === length);
+  return Array.from({ length }, (_, index) =>
+    createQueryTerm(
+      shortestLists.flatMap((terms) => terms.slice(index, index + 1)),
+      ABBREVIATION_OR_TYPO_FACTOR,
+    ),
+  );
 }
 
 function resolveWord(word: string, isLastWord: boolean, spellings: Spellings): QueryTerm[] {
   const exactTerms = spellings.get(word);
-  const mayBeUnfinished = isLastWord || word.length >= MIN_ABBREVIATION_LENGTH;
-  const completions = mayBeUnfinished ? findCompletions(word, spellings) : [];
+  const mayBePrefix = isLastWord || word.length >= MIN_INEXACT_LENGTH;
+  const completions = mayBePrefix ? findCompletions(word, spellings) : [];
 
   const completedTerms = completions.filter(isSingleTerm).flat();
   if (completedTerms.length > 0) {
-    const exactTerm = exactTerms && isSingleTerm(exactTerms) ? exactTerms[0] : undefined;
-    return [{ exactTerm, candidates: new Set(completedTerms) }];
+    const factor = isLastWord ? UNFINISHED_WORD_FACTOR : ABBREVIATION_OR_TYPO_FACTOR;
+    const exactTerm = isSingleTerm(exactTerms) ? exactTerms[0] : undefined;
+    return [createQueryTerm(completedTerms, factor, exactTerm)];
   }
-  if (exactTerms) {
-    return exactTerms.map((term) => ({ exactTerm: term, candidates: new Set([term]) }));
-  }
-  return mergeReadings([...completions, ...findCorrections(word, spellings)]);
+  if (exactTerms) return exactTerms.map((term) => createQueryTerm([term], 1, term));
+  return mergeTermLists([...completions, ...findCorrections(word, spellings)]);
 }
 
-/** Joins words that the catalogue writes as one: "dead lift", or "pull d" while typing. */
+/** True for "pull d", but not for "back w", which starts "back widow" as well as "backward". */
+function isUnfinishedCompound(previousWord: string, word: string, spellings: Spellings): boolean {
+  const completions = findCompletions(previousWord + word, spellings);
+  return completions.some(isSingleTerm) && !completions.some(([term]) => term === previousWord);
+}
+
+/** Joins words that the catalogue writes as one, such as "dead lift". */
 function joinCompoundWords(words: string[], spellings: Spellings): string[] {
   const joinedWords: string[] = [];
   words.forEach((word, index) => {
-    const compound = `${joinedWords.at(-1) ?? ''}${word}`;
-    const readings =
-      index === words.length - 1
-        ? findCompletions(compound, spellings)
-        : [spellings.get(compound) ?? []];
-    if (readings.some(isSingleTerm)) joinedWords.splice(-1, 1, compound);
+    const previousWord = joinedWords.at(-1);
+    const isCompound =
+      previousWord !== undefined &&
+      (isSingleTerm(spellings.get(previousWord + word)) ||
+        (index === words.length - 1 && isUnfinishedCompound(previousWord, word, spellings)));
+    if (isCompound) joinedWords.splice(-1, 1, previousWord + word);
     else joinedWords.push(word);
   });
   return joinedWords;

@@ -1,7 +1,8 @@
 import { toSearchKey } from '../../text';
 import { STOP_WORDS, SYNONYMS } from './gymVocabulary';
 
-const SET_SCHEME = /\d+ ?[x×] ?\d+/g;
+const LOG_NOTATION = /\d+ ?[x×] ?\d+|\bwarm[- ]?ups?\b/g;
+const DIGIT_BEFORE_LIMB = /\b1[- ]?(?=arm|leg)/g;
 const WORD = /[\p{L}\p{N}]+/gu;
 
 function toSingular(word: string): string {
@@ -10,9 +11,14 @@ function toSingular(word: string): string {
   return word.slice(0, /(ss|ch|sh|x)es$/.test(word) ? -2 : -1);
 }
 
-/** Returns the singular, lower-case words of `text`, without set schemes such as "3x5". */
+/** Returns the singular, lower-case words of `text`, without "3x5" or "warm-up". */
 export function splitIntoWords(text: string): string[] {
-  const words = toSearchKey(text).replace(/'/g, '').replace(SET_SCHEME, ' ').match(WORD) ?? [];
+  const words =
+    toSearchKey(text)
+      .replace(/'/g, '')
+      .replace(LOG_NOTATION, ' ')
+      .replace(DIGIT_BEFORE_LIMB, 'one ')
+      .match(WORD) ?? [];
   // A stop word at the end stays, since it may be unfinished: "in" on the way to "incline".
   return words
     .map(toSingular)
