@@ -1,0 +1,102 @@
+import { hash, verify } from '@node-rs/argon2';
+import { eq } from 'drizzle-orm';
+
+import { formatCount } from '../../../src/domain/text';
+import type { Database } from '../db/database';
+import { users } from '../db/schema';
+import { ApiError } from '../http/ApiError';
+import { revokeMemberTokens } from './tokens';
+
+// The library's default algorithm is Argon2id. `memoryCost` is in KiB.
+const ARGON2_OPTIONS = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+
+const FAILURES_BEFORE_LOCK = 5;
+const FIRST_LOCK_MS = 5000;
+const MAX_LOCK_MS = 15 * 60_000;
+
+export function hashPassword(password: string): Promise<string> {
+  return hash(password, ARGON2_OPTIONS);
+}
+
+function selectPasswordState(database: Database, uid: string) {
+  return database
+    .select({
+      passwordHash: users.passwordHash,
+      failureCount: users.passwordFailureCount,
+      lockedUntil: users.passwordLockedUntil,
+    })
+    .from(users)
+    .where(eq(users.uid, uid));
+}
+
+/** Returns the end of the lock, whose length doubles with each further failure. */
+function getLockedUntil(failureCount: number): number {
+  const doublings = failureCount - FAILURES_BEFORE_LOCK;
+  return doublings < 0 ? 0 : Date.now() + Math.min(FIRST_LOCK_MS * 2 ** doublings, MAX_LOCK_MS);
+}
+
+function assertNotLocked(lockedUntil: number): void {
+  const seconds = Math.ceil((lockedUntil - Date.now()) / 1000);
+  if (seconds > 0) {
+    const delay =
+      seconds < 60
+        ? formatCount(seconds, 'second')
+        : formatCount(Math.ceil(seconds / 60), 'minute');
+    throw new ApiError('rateLimited', `Too many wrong passwords. Try again in ${delay}.`, {
+      retryAfterSeconds: seconds,
+    });
+  }
+}
+
+/**
+ * Runs `write` in a transaction if `password` is the member's. Otherwise it counts the failure
+ * and returns undefined. Throws while earlier failures lock the account.
+ */
+export async function runWithPassword<Result>(
+  database: Database,
+  { uid, password }: { uid: string; password: string },
+  write: (transaction: Database) => Promise<Result>,
+): Promise<{ result: Result } | undefined> {
+  const [initial] = await selectPasswordState(database, uid);
+  if (!initial) {
+    return undefined;
+  }
+  assertNotLocked(initial.lockedUntil);
+  // Hashing is slow, so it holds no connection.
+  const matchesHash = await verify(initial.passwordHash, password);
+
+  return database.transaction(async (transaction) => {
+    const [current] = await selectPasswordState(transaction, uid).for('no key update');
+    if (current?.passwordHash !== initial.passwordHash) {
+      return undefined;
+    }
+    // Checked again under the row lock, or parallel guesses would all be answered.
+    assertNotLocked(current.lockedUntil);
+    const failureCount = matchesHash ? 0 : current.failureCount + 1;
+    await transaction
+      .update(users)
+      .set({
+        passwordFailureCount: failureCount,
+        passwordLockedUntil: getLockedUntil(failureCount),
+      })
+      .where(eq(users.uid, uid));
+    return matchesHash ? { result: await write(transaction) } : undefined;
+  });
+}
+
+/** Sets the password, lifts any lock, and revokes every token but `keptToken`. */
+export async function replacePassword(
+  database: Database,
+  uid: string,
+  password: string,
+  keptToken?: string,
+): Promise<void> {
+  const passwordHash = await hashPassword(password);
+  await database.transaction(async (transaction) => {
+    await transaction
+      .update(users)
+      .set({ passwordHash, passwordFailureCount: 0, passwordLockedUntil: 0 })
+      .where(eq(users.uid, uid));
+    await revokeMemberTokens(transaction, uid, keptToken);
+  });
+}

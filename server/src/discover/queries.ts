@@ -1,0 +1,101 @@
+import { and, eq, gte, type SQL, sql } from 'drizzle-orm';
+
+import type { DiscoverPage, Page } from '../../../src/domain/responses';
+import type { Workout } from '../../../src/domain/workouts/workout';
+import { type Database, defineQuery } from '../db/database';
+import { workouts } from '../db/schema';
+import { defineKeyset, FIRST_CURSOR, PAGE_ROW_LIMIT, toPage } from '../http/pagination';
+import { isListedForViewer } from '../workouts/visibility';
+import { workoutFields } from '../workouts/workoutFields';
+import { buildFilterCondition, type DiscoverParameters } from './filters';
+
+const MIN_CANDIDATE_SAVE_COUNT = 25;
+
+/** Most saved first, and newest first among equals. */
+export const RANK_KEYSET = defineKeyset({
+  count: workouts.saveCount,
+  time: workouts.createdAt,
+  id: workouts.id,
+});
+
+// Not `eq(…, true)`: a parameter would keep a generic plan from using the partial index.
+export const isFeatured = sql`${workouts.featured}`;
+
+function selectRanked(database: Database, condition?: SQL) {
+  return database
+    .select(workoutFields)
+    .from(workouts)
+    .where(and(isListedForViewer, RANK_KEYSET.isAfterCursor, condition))
+    .orderBy(...RANK_KEYSET.order)
+    .limit(PAGE_ROW_LIMIT);
+}
+
+function defineRankedQuery(name: string, condition?: SQL) {
+  return defineQuery((database) => selectRanked(database, condition).prepare(name));
+}
+
+const selectPublic = defineRankedQuery('select_public');
+const selectFeatured = defineRankedQuery('select_featured', isFeatured);
+const selectByOwner = defineRankedQuery(
+  'select_by_owner',
+  eq(workouts.ownerUid, sql.placeholder('ownerUid')),
+);
+const selectCandidates = defineRankedQuery(
+  'select_candidates',
+  gte(workouts.saveCount, MIN_CANDIDATE_SAVE_COUNT),
+);
+
+function toRankedPage(rows: Workout[]): Page<Workout> {
+  return toPage(rows, ({ saveCount, createdAt, id }) => ({
+    count: saveCount,
+    time: createdAt,
+    id,
+  }));
+}
+
+export async function listDiscoverWorkouts(
+  database: Database,
+  viewerUid: string,
+  parameters: DiscoverParameters,
+): Promise<DiscoverPage> {
+  const values = { viewerUid, ...(parameters.cursor ?? FIRST_CURSOR) };
+  // A filtered query is not prepared, since its best index depends on how rare the values are.
+  const filter = buildFilterCondition(parameters);
+  const listQuery = filter ? selectRanked(database, filter) : selectPublic(database);
+  if (parameters.cursor) {
+    return toRankedPage(await listQuery.execute(values));
+  }
+  const stripQuery = filter
+    ? selectRanked(database, and(isFeatured, filter))
+    : selectFeatured(database);
+  const [listRows, stripRows] = await Promise.all([
+    listQuery.execute(values),
+    stripQuery.execute(values),
+  ]);
+  return { ...toRankedPage(listRows), featured: toRankedPage(stripRows).items };
+}
+
+export async function listFeaturedWorkouts(
+  database: Database,
+  viewerUid: string,
+  cursor = FIRST_CURSOR,
+): Promise<Page<Workout>> {
+  return toRankedPage(await selectFeatured(database).execute({ viewerUid, ...cursor }));
+}
+
+export async function listCandidateWorkouts(
+  database: Database,
+  viewerUid: string,
+  cursor = FIRST_CURSOR,
+): Promise<Page<Workout>> {
+  return toRankedPage(await selectCandidates(database).execute({ viewerUid, ...cursor }));
+}
+
+export async function listProfileWorkouts(
+  database: Database,
+  viewerUid: string,
+  ownerUid: string,
+  cursor = FIRST_CURSOR,
+): Promise<Page<Workout>> {
+  return toRankedPage(await selectByOwner(database).execute({ viewerUid, ownerUid, ...cursor }));
+}

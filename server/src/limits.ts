@@ -1,0 +1,12 @@
+/** docs/api.md states these; change both together. */
+export const SERVER_LIMITS = {
+  maxJsonBodyBytes: 128 * 1024,
+  pageSize: 20,
+  maxSearchLength: 100,
+  maxWorkoutsPerMember: 2000,
+  maxSavesPerMember: 5000,
+  maxSyncedFeatured: 200,
+  maxSyncedShares: 100,
+  /** A sync response takes no further partition once it holds this many records. */
+  syncRecordBudget: 500,
+} as const;

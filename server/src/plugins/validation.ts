@@ -1,0 +1,54 @@
+import * as v from 'valibot';
+
+import { collectFieldMessages } from '../../../src/domain/errors';
+import type { App } from '../context';
+import { ApiError } from '../http/ApiError';
+
+const MAX_REPORTED_ISSUES = 50;
+
+type RequestSchema = v.ObjectSchema<v.ObjectEntries, undefined>;
+
+// Replaces Valibot's default messages, which are technical and echo the input.
+function getFallbackMessage(issue: v.BaseIssue<unknown>): string {
+  return issue.received === 'undefined' ? 'This is required' : "This isn't in the expected form";
+}
+
+function compileValidator(schema: RequestSchema) {
+  // An absent field is passed as undefined, so that it gets its own schema's message.
+  const absentFields = Object.fromEntries(
+    Object.keys(schema.entries).map((key) => [key, undefined]),
+  );
+
+  return (input: unknown) => {
+    const fields = typeof input === 'object' ? { ...absentFields, ...input } : input;
+    const result = v.safeParse(schema, fields, {
+      abortPipeEarly: true,
+      message: getFallbackMessage,
+    });
+    if (result.success) {
+      return { value: result.output };
+    }
+    const messages = collectFieldMessages(result.issues.slice(0, MAX_REPORTED_ISSUES));
+    return { error: new ApiError('invalidInput', result.issues[0].message, { fields: messages }) };
+  };
+}
+
+/** Parses JSON bodies, and validates each route's params, query and body with Valibot. */
+export function registerValidation(app: App): void {
+  app.setValidatorCompiler<RequestSchema>(({ schema }) => compileValidator(schema));
+
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => {
+      // Many clients send the JSON content type on calls that have no body.
+      if (body === '') {
+        done(null, undefined);
+      } else {
+        parseJson(request, body, done);
+      }
+    },
+  );
+}
