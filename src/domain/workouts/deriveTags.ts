@@ -24,3 +24,11 @@ export function resolveEquipmentTag(
   const equipment = EQUIPMENT_VALUES.filter((value) => value !== 'none' && included.has(value));
   return equipment.length > 0 ? equipment : ['none'];
 }
+
+/** Returns `content` with the equipment tag that the server stores for it. */
+export function completeEquipmentTag<
+  Content extends { items: ExerciseReference[]; equipment: Equipment[] },
+>(content: Content, exercisesById: ExercisesById): Content {
+  const exercises = lookUpExercises(content.items, exercisesById);
+  return { ...content, equipment: resolveEquipmentTag(content.equipment, exercises) };
+}
