@@ -22,30 +22,37 @@ export type RequestMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 type HttpRequest = { method: RequestMethod; url: string; token: string | null; body?: object };
 type HttpReply = { status: number; text: string };
 
-async function fetchReply({ method, url, token, body }: HttpRequest): Promise<HttpReply> {
+async function fetchReply(
+  { method, url, token, body }: HttpRequest,
+  signal: AbortSignal,
+): Promise<HttpReply> {
   const isUpload = body instanceof FormData;
+  const response = await fetch(url, {
+    method,
+    headers: {
+      Accept: 'application/json',
+      ...(token !== null && { Authorization: `Bearer ${token}` }),
+      ...(body && !isUpload && { 'Content-Type': 'application/json' }),
+    },
+    body: isUpload ? body : JSON.stringify(body),
+    signal,
+  });
+  return { status: response.status, text: await response.text() };
+}
+
+function fetchReplyWithTimeout(request: HttpRequest): Promise<HttpReply> {
+  const timeoutMs = request.body instanceof FormData ? UPLOAD_TIMEOUT_MS : DEFAULT_TIMEOUT_MS;
   const controller = new AbortController();
-  const timer = setTimeout(
-    () => controller.abort(),
-    isUpload ? UPLOAD_TIMEOUT_MS : DEFAULT_TIMEOUT_MS,
-  );
-  try {
-    const response = await fetch(url, {
-      method,
-      headers: {
-        Accept: 'application/json',
-        ...(token !== null && { Authorization: `Bearer ${token}` }),
-        ...(body && !isUpload && { 'Content-Type': 'application/json' }),
-      },
-      body: isUpload ? body : JSON.stringify(body),
-      signal: controller.signal,
-    });
-    return { status: response.status, text: await response.text() };
-  } catch {
-    throw new RequestError(controller.signal.aborted ? TIMEOUT_FAILURE : OFFLINE_FAILURE);
-  } finally {
-    clearTimeout(timer);
-  }
+  return new Promise((resolve, reject) => {
+    // The timer rejects by itself: on Android, Expo's `text()` never settles for a cut-off body.
+    const timer = setTimeout(() => {
+      reject(new RequestError(TIMEOUT_FAILURE));
+      controller.abort();
+    }, timeoutMs);
+    void fetchReply(request, controller.signal)
+      .then(resolve, () => reject(new RequestError(OFFLINE_FAILURE)))
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 function parseJson<Output>(schema: v.GenericSchema<unknown, Output>, text: string) {
@@ -67,7 +74,7 @@ export async function requestJson<Output>(
   request: HttpRequest,
   schema: v.GenericSchema<unknown, Output>,
 ): Promise<Output> {
-  const reply = await fetchReply(request);
+  const reply = await fetchReplyWithTimeout(request);
   const body = parseJson(schema, reply.text);
   if (reply.status >= 300 || !body.success) {
     throw createReplyError(reply);
@@ -77,7 +84,7 @@ export async function requestJson<Output>(
 
 /** Succeeds only on a 204 reply. */
 export async function requestNoContent(request: HttpRequest): Promise<void> {
-  const reply = await fetchReply(request);
+  const reply = await fetchReplyWithTimeout(request);
   if (reply.status !== 204) {
     throw createReplyError(reply);
   }

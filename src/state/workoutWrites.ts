@@ -2,9 +2,11 @@ import { RequestError } from '@/api/RequestError';
 import { NAME_TAKEN_MESSAGE } from '@/domain/errors';
 import { toNameKey } from '@/domain/text';
 import { isSameContent } from '@/domain/workouts/content';
+import { completeEquipmentTag } from '@/domain/workouts/deriveTags';
 import { type WorkoutContent, WorkoutContentSchema } from '@/domain/workouts/workout';
 
 import { selectSyncedWorkout } from './cache/selectors';
+import { selectExercisesById } from './catalogue';
 import { editOutboxAndSend, enqueueWrites } from './core/scheduler';
 import { removeStoredPhoto } from './core/storedPhotos';
 import { createAccountThunk, parseInput } from './core/tasks';
@@ -41,6 +43,14 @@ export function assertNameIsFree(scope: AccountScope, workoutId: string, name: s
   }
 }
 
+/** Returns `content` exactly as the server will store it, so that a later edit recognises it. */
+function parseContent(scope: AccountScope, content: WorkoutContent): WorkoutContent {
+  return completeEquipmentTag(
+    parseInput(WorkoutContentSchema, content),
+    selectExercisesById(scope.getState()),
+  );
+}
+
 function enqueueWorkoutWrites(scope: AccountScope, writes: Write[]): Promise<void> {
   return editOutboxAndSend(scope, (entries) => {
     // Checked under the outbox's lock, so that a double tap cannot queue one name twice.
@@ -65,7 +75,7 @@ export function createWorkout(input: {
   return createAccountThunk(async (scope) => {
     const recordId = input.workoutId ?? scope.services.generateUuid();
     const writes: Write[] = [
-      { kind: 'createWorkout', recordId, content: parseInput(WorkoutContentSchema, input.content) },
+      { kind: 'createWorkout', recordId, content: parseContent(scope, input.content) },
     ];
     if (input.photoId) {
       writes.push({ kind: 'uploadPhoto', recordId, photoId: input.photoId });
@@ -82,7 +92,7 @@ export function createWorkout(input: {
 export function updateWorkout({ workoutId: recordId, photo, ...edit }: WorkoutEdit) {
   return createAccountThunk((scope) => {
     const original = parseInput(WorkoutContentSchema, edit.original);
-    const content = parseInput(WorkoutContentSchema, edit.content);
+    const content = parseContent(scope, edit.content);
     const writes: Write[] = [];
     if (!isSameContent(original, content)) {
       writes.push({ kind: 'updateWorkout', recordId, content, ancestors: [original] });

@@ -9,7 +9,7 @@ import {
 import { captureOutcome } from '../core/tasks';
 import type { AccountScope } from '../core/types';
 import { decodeCacheValue, encodeCacheValue } from '../storage/cacheEncoding';
-import { filterOldMonthKeys } from '../storage/keys';
+import { filterOldMonthKeys, RECENT_MONTH_COUNT } from '../storage/keys';
 import {
   type CacheSummary,
   EDITED_VERSION,
@@ -23,6 +23,10 @@ type StoredSummary = CacheSummary & { user: User | null };
 
 function getStorageKey(scope: AccountScope, collection: CollectionName, bucket: string): string {
   return scope.keys.partitionPrefix + getPartitionKey(collection, bucket);
+}
+
+function createEmptyMonth(month: string, version: string | null): Partition {
+  return { collection: 'sessions', bucket: month, version, records: [] };
 }
 
 /** A failed write raises the storage notice but fails no task: the server still has the data. */
@@ -55,6 +59,15 @@ export async function loadCache(scope: AccountScope): Promise<User | null> {
   scope.dispatch(
     partitionsChanged(partitionItems.flatMap(([, text]) => decodePartition(text, scope.uid) ?? [])),
   );
+  const { monthVersions, partitions } = scope.getState().cache;
+  const recentMonths = Object.keys(monthVersions)
+    .filter((month) => monthVersions[month])
+    .sort()
+    .slice(-RECENT_MONTH_COUNT);
+  const damagedMonths = recentMonths.filter((month) => !partitions.sessions[month]);
+  scope.dispatch(
+    partitionsChanged(damagedMonths.map((month) => createEmptyMonth(month, MISSING_VERSION))),
+  );
   return summary?.user ?? null;
 }
 
@@ -69,12 +82,9 @@ export function loadMonth(scope: AccountScope, month: string): Promise<boolean> 
     const text = await scope.storage
       .readItem(getStorageKey(scope, 'sessions', month))
       .catch(() => null);
-    const partition = decodePartition(text, scope.uid) ?? {
-      collection: 'sessions',
-      bucket: month,
-      version: knownVersion === null ? null : MISSING_VERSION,
-      records: [],
-    };
+    const partition =
+      decodePartition(text, scope.uid) ??
+      createEmptyMonth(month, knownVersion === null ? null : MISSING_VERSION);
     scope.dispatch(partitionsChanged([partition]));
     return partition.version === MISSING_VERSION || partition.version !== knownVersion;
   });
@@ -107,11 +117,9 @@ export async function editPartition<Name extends CollectionName>(
     await loadMonth(scope, bucket);
   }
   await scope.runExclusive(() => {
-    const records = editRecords(
-      scope.getState().cache.partitions[collection][bucket]?.records ?? [],
-    );
-    return writePartitions(scope, [
-      { collection, bucket, version: EDITED_VERSION, records } as Partition,
-    ]);
+    const cached = scope.getState().cache.partitions[collection][bucket];
+    const records = editRecords(cached?.records ?? []);
+    const version = cached?.version === MISSING_VERSION ? MISSING_VERSION : EDITED_VERSION;
+    return writePartitions(scope, [{ collection, bucket, version, records } as Partition]);
   });
 }

@@ -64,9 +64,12 @@ export function closeAccount(scope: AccountScope, reason: SignOutReason): Promis
       services.crashReporter.setUid(null);
       device.dispatch(accountClosed(reason));
     }
-    // Another tab may have signed in since.
-    if ((await readCredentials(device))?.token === scope.token) {
+    const stored = await readCredentials(device);
+    if (stored?.token === scope.token) {
       await services.tokenVault.clearToken();
+    } else if (stored?.user.uid === scope.uid && reason !== 'deleted') {
+      // Another tab has signed this account in again, and uses the cache.
+      return;
     }
     const prefix = reason === 'deleted' ? keys.accountPrefix : keys.cachePrefix;
     await storage.removeItems(await storage.listKeys(prefix));

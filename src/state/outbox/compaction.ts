@@ -13,12 +13,11 @@ function isSuperseded(earlier: OutboxEntry, later: Write): boolean {
   if (!isSameRecord(earlier.write, later)) {
     return later.kind === 'deleteWorkout' && isPhotoOfWorkout(earlier.write, later);
   }
-  if (later.kind === 'deleteWorkout' || later.kind === 'deleteSession') {
-    // A create is still sent, so that the server records the deletion and ignores a late repeat.
-    return earlier.refusal !== null;
+  if (getRecordType(later) !== 'workout') {
+    return true;
   }
-  const recordType = getRecordType(later);
-  return recordType !== 'workout' && recordType !== 'session';
+  // An edit before a deletion is still sent, since an entry between them may take its old name.
+  return later.kind === 'deleteWorkout' && earlier.refusal !== null;
 }
 
 /** Returns one write with the effect of both, or null if they must be sent separately. */

@@ -24,7 +24,8 @@ export function getAccountKeys(uid: string) {
 
 export type AccountKeys = ReturnType<typeof getAccountKeys>;
 
-const RECENT_MONTH_COUNT = 2;
+/** The latest session months are loaded at start, and never evicted. */
+export const RECENT_MONTH_COUNT = 2;
 
 /** Returns the keys of all session months but the most recent ones, oldest first. */
 export function filterOldMonthKeys(keys: readonly string[]): string[] {
