@@ -13,7 +13,7 @@ import { expandSynonym, splitIntoWords } from './tokenize';
 const MOVEMENT_TERM_WEIGHT = 4;
 const EQUIPMENT_TERM_WEIGHT = 3;
 const DEFAULT_TERM_WEIGHT = 2;
-const MINOR_TERM_WEIGHT = 1;
+const MINOR_TERM_WEIGHT = 1.25;
 
 export type IndexedExercise = {
   exercise: Exercise;
@@ -39,7 +39,7 @@ function toIndexedExercise(exercise: Exercise, position: number): IndexedExercis
 
 function getTagTerms({ equipment, muscleGroups, pattern }: Exercise): string[] {
   return [
-    ...equipment.map((value) => EQUIPMENT_TERMS[value]),
+    ...equipment.flatMap((value) => EQUIPMENT_TERMS[value]),
     ...MUSCLE_TERMS[muscleGroups[0]],
     ...(PATTERN_TERMS[pattern] ?? []),
   ];
@@ -69,13 +69,30 @@ function collectSpellings(entries: IndexedExercise[], terms: Iterable<string>) {
   return SearchableMap.from(spellings);
 }
 
+/** Returns the terms that end a name ("press") or occur in only one family's names ("arnold"). */
+function findMovementTerms(entries: IndexedExercise[]): string[] {
+  const finalTerms: string[] = [];
+  const familiesByTerm = new Map<string, Set<string>>();
+  for (const { exercise, names } of entries) {
+    const [name = []] = names;
+    finalTerms.push(...name.slice(-1));
+    for (const term of name) {
+      familiesByTerm.set(
+        term,
+        (familiesByTerm.get(term) ?? new Set<string>()).add(exercise.family),
+      );
+    }
+  }
+  const singleFamilyTerms = [...familiesByTerm].filter(([, families]) => families.size === 1);
+  return [...finalTerms, ...singleFamilyTerms.map(([term]) => term)];
+}
+
 // Weighting by rarity, as full-text search does, would let "paused" outweigh "deadlift".
 function collectTermWeights(entries: IndexedExercise[]): Map<string, number> {
   const weights = new Map<string, number>();
-  // A name ends in its movement: press, row, curl.
-  const movementTerms = entries.flatMap(({ names }) => names[0]?.slice(-1) ?? []);
-  for (const term of movementTerms) weights.set(term, MOVEMENT_TERM_WEIGHT);
-  for (const term of Object.values(EQUIPMENT_TERMS)) weights.set(term, EQUIPMENT_TERM_WEIGHT);
+  const equipmentTerms = Object.values(EQUIPMENT_TERMS).flat();
+  for (const term of findMovementTerms(entries)) weights.set(term, MOVEMENT_TERM_WEIGHT);
+  for (const term of equipmentTerms) weights.set(term, EQUIPMENT_TERM_WEIGHT);
   for (const term of MINOR_TERMS) weights.set(term, MINOR_TERM_WEIGHT);
   return weights;
 }

@@ -1,4 +1,5 @@
 import type { Equipment, MuscleGroup } from '../../tags';
+import type { Exercise } from '../exercise';
 
 // Every word in this file is lower-case and singular, as `splitIntoWords` returns it.
 
@@ -61,19 +62,19 @@ export const STOP_WORDS: ReadonlySet<string> = new Set([
 
 /** Words that lifters add to a name or leave out of it without meaning another movement. */
 export const MINOR_TERMS: ReadonlySet<string> = new Set(
-  'alternating arm bar flat full grip kneeling lying seated standing'.split(' '),
+  'alternating arm bar bodyweight flat full grip kneeling lying seated standing'.split(' '),
 );
 
 /** Terms that find an exercise by its equipment, even where no name of it has them. */
-export const EQUIPMENT_TERMS: Record<Equipment, string> = {
-  none: 'bodyweight',
-  dumbbells: 'dumbbell',
-  barbell: 'barbell',
-  machines: 'machine',
-  cables: 'cable',
-  kettlebell: 'kettlebell',
-  bands: 'band',
-  bench: 'bench',
+export const EQUIPMENT_TERMS: Record<Equipment, string[]> = {
+  none: ['bodyweight'],
+  dumbbells: ['dumbbell'],
+  barbell: ['barbell'],
+  machines: ['machine'],
+  cables: ['cable', 'machine'],
+  kettlebell: ['kettlebell'],
+  bands: ['band'],
+  bench: ['bench'],
 };
 
 /** Terms that find an exercise by its main muscle group. The first is the group's name. */

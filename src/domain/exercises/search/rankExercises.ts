@@ -16,6 +16,8 @@ const DISPLAYED_NAME_BONUS = 0.1;
 const POPULARITY_BONUS = 0.3;
 /** Above any name's score for one term, so that "back" lists the back staples first. */
 const MUSCLE_GROUP_QUERY_SCORE = 10;
+/** A hit is listed if it matches this share of the query weight that the best hit matches. */
+const MIN_MATCHED_WEIGHT_RATIO = 0.85;
 
 type WeightedTerm = QueryTerm & { weight: number };
 type WeightedQuery = { terms: WeightedTerm[]; weight: number };
@@ -31,7 +33,7 @@ function sumWeights(terms: Iterable<WeightedTerm>): number {
 function toWeightedQuery(queryTerms: QueryTerm[], index: SearchIndex): WeightedQuery {
   const terms = queryTerms.map(({ exactTerm, candidates }) => {
     const weights = (exactTerm ? [exactTerm] : [...candidates.keys()]).map(index.getTermWeight);
-    return { exactTerm, candidates, weight: Math.max(...weights) };
+    return { exactTerm, candidates, weight: Math.min(...weights) };
   });
   return { terms, weight: sumWeights(terms) };
 }
@@ -89,7 +91,7 @@ function scoreRelevance(
   return Math.max(...nameScores);
 }
 
-/** Returns the best match, then every exercise that matches at least as much of the query. */
+/** Returns the best match, then every exercise that matches about as much of the query. */
 export function rankExercises(queryTerms: QueryTerm[], index: SearchIndex): Exercise[] {
   const query = toWeightedQuery(queryTerms, index);
   const hits = Array.from(findMatches(query, index), ([entry, matches]) => ({
@@ -101,7 +103,7 @@ export function rankExercises(queryTerms: QueryTerm[], index: SearchIndex): Exer
     (first, second) => second.score - first.score || first.entry.position - second.entry.position,
   );
 
-  const minMatchedWeight = hits[0]?.matchedWeight ?? 0;
+  const minMatchedWeight = (hits[0]?.matchedWeight ?? 0) * MIN_MATCHED_WEIGHT_RATIO;
   return hits
     .filter((hit) => hit.matchedWeight >= minMatchedWeight)
     .map((hit) => hit.entry.exercise);

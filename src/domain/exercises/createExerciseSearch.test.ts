@@ -1,0 +1,196 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { loadCatalogue } from '../../../server/catalogue/loadCatalogue';
+import { createExerciseSearch } from './createExerciseSearch';
+
+const catalogue = loadCatalogue();
+const searchExercises = createExerciseSearch(catalogue);
+
+function searchIds(...parameters: Parameters<typeof searchExercises>): string[] {
+  return searchExercises(...parameters).map(({ id }) => id);
+}
+
+const FIRST_HIT_CASES: Record<string, [query: string, expectedId: string][]> = {
+  'hyphens, joined words and plurals': [
+    ['pullup', 'pull-up'],
+    ['pull ups', 'pull-up'],
+    ['Pull-Up', 'pull-up'],
+    ['benchpress', 'barbell-bench-press'],
+    ['skullcrushers', 'ez-bar-skull-crusher'],
+    ['dead lifts', 'barbell-deadlift'],
+    ['lat pull downs', 'lat-pulldown'],
+    ['kettle bell swings', 'kettlebell-swing'],
+    ['crunches', 'crunch'],
+    ['dumbbell flies', 'dumbbell-fly'],
+    ['dumbbell flyes', 'dumbbell-fly'],
+    ['leg presses', 'leg-press'],
+  ],
+  shorthand: [
+    ['db press', 'dumbbell-bench-press'],
+    ['bb row', 'barbell-row'],
+    ['rdl', 'barbell-romanian-deadlift'],
+    ['ohp', 'barbell-overhead-press'],
+    ['bulgarian', 'dumbbell-bulgarian-split-squat'],
+    ['DB RDLs', 'dumbbell-romanian-deadlift'],
+    ['smith ohp', 'smith-machine-shoulder-press'],
+    ['inc db press', 'incline-dumbbell-bench-press'],
+    ['1 arm cable row', 'single-arm-cable-row'],
+    ['weighted chins', 'weighted-chin-up'],
+  ],
+  'one typo': [
+    ['dumbell curl', 'dumbbell-curl'],
+    ['sqaut', 'barbell-back-squat'],
+    ['leg prses', 'leg-press'],
+    ['romainian deadlift', 'barbell-romanian-deadlift'],
+    ['hamer curl', 'dumbbell-hammer-curl'],
+    ['lateral raose', 'dumbbell-lateral-raise'],
+  ],
+  'an unfinished word': [
+    ['sq', 'barbell-back-squat'],
+    ['dead', 'barbell-deadlift'],
+    ['dead b', 'dead-bug'],
+    ['lat pull', 'lat-pulldown'],
+    ['pull d', 'lat-pulldown'],
+    ['hip th', 'barbell-hip-thrust'],
+  ],
+  'another word order': [
+    ['curl hammer', 'dumbbell-hammer-curl'],
+    ['press incline dumbbell', 'incline-dumbbell-bench-press'],
+    ['cable fly low to high', 'low-to-high-cable-fly'],
+    ['cable fly high to low', 'high-to-low-cable-fly'],
+  ],
+  'named equipment': [
+    ['Squat (Barbell)', 'barbell-back-squat'],
+    ['Squat (Smith Machine)', 'smith-machine-squat'],
+    ['Squat (Band)', 'band-squat'],
+    ['Goblet Squat (Kettlebell)', 'kettlebell-goblet-squat'],
+    ['Preacher Curl (Machine)', 'machine-preacher-curl'],
+    ['Upright Row (Cable)', 'cable-upright-row'],
+    ['Pull Up (Bodyweight)', 'pull-up'],
+    ['Bench Press - Close Grip (Barbell)', 'close-grip-barbell-bench-press'],
+    ['Lat Pulldown - Underhand (Cable)', 'reverse-grip-lat-pulldown'],
+    ['resistance band curl', 'band-curl'],
+  ],
+  'equipment that the movement has no variant for': [
+    ['Face Pull (Machine)', 'cable-face-pull'],
+    ['Arnold Press (Cable)', 'dumbbell-arnold-press'],
+    ['Hanging Leg Raise (Bodyweight)', 'hanging-leg-raise'],
+  ],
+  'extra words': [
+    ['1. Bench press 5x5 @ 80%', 'barbell-bench-press'],
+    ['squat warm-up', 'barbell-back-squat'],
+    ['deadlift top set RPE 8', 'barbell-deadlift'],
+    ['my favourite hammer curl', 'dumbbell-hammer-curl'],
+  ],
+  'accents, emoji and stray spaces': [
+    ['  FACE   pull ', 'cable-face-pull'],
+    ['plié squat', 'bodyweight-sumo-squat'],
+    ['💪 chin-up 🔥', 'chin-up'],
+    ['farmer’s walk', 'dumbbell-farmers-walk'],
+  ],
+  'only a muscle group': [
+    ['chest', 'barbell-bench-press'],
+    ['back', 'barbell-row'],
+  ],
+};
+
+describe.each(Object.entries(FIRST_HIT_CASES))('a query with %s', (_, cases) => {
+  it.each(cases)('%j finds %s first', (query, expectedId) => {
+    expect(searchIds(query)[0]).toBe(expectedId);
+  });
+});
+
+describe('results', () => {
+  it('lead with the exercise whose name or alias is the query', () => {
+    const misrankedNames = catalogue.flatMap(({ id, name, aliases }) =>
+      [name, ...aliases].filter((query) => searchIds(query)[0] !== id),
+    );
+
+    expect(misrankedNames).toEqual([]);
+  });
+
+  it('include the variants of a staple', () => {
+    expect(searchIds('push-up')).toEqual(
+      expect.arrayContaining(['diamond-push-up', 'pike-push-up']),
+    );
+  });
+
+  it('omit exercises that share only one word of the query', () => {
+    expect(searchIds('hammer curl')).not.toContain('lying-leg-curl');
+  });
+
+  it('keep the movement when it has no variant for the named equipment', () => {
+    const ids = searchIds('kettlebell shrug');
+
+    expect(ids).toContain('dumbbell-shrug');
+    expect(ids).not.toContain('kettlebell-swing');
+  });
+
+  it('keep an exercise listed at every key press of its name', () => {
+    const name = 'Incline Dumbbell Bench Press';
+
+    for (let length = 1; length <= name.length; length += 1) {
+      expect(searchIds(name.slice(0, length))).toContain('incline-dumbbell-bench-press');
+    }
+  });
+
+  it.each(['zzzz', 'жим', 'constructor'])('are empty for %j', (query) => {
+    expect(searchIds(query)).toEqual([]);
+  });
+
+  it('come from the start of a huge pasted query', () => {
+    expect(searchIds(`${'plank '.repeat(100_000)}side`)[0]).toBe('plank');
+  });
+
+  it('never repeat an exercise, whatever the text', () => {
+    fc.assert(
+      fc.property(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), (query) => {
+        const ids = searchIds(query);
+
+        expect(new Set(ids).size).toBe(ids.length);
+      }),
+    );
+  });
+});
+
+describe('a query without words', () => {
+  it.each(['', '   ', '💪'])('%j lists the whole catalogue', (query) => {
+    expect(searchIds(query)).toHaveLength(catalogue.length);
+  });
+
+  it('lists staples first, then by name', () => {
+    const expectedIds = ['barbell-row', 'push-up', 'band-curl', 'archer-push-up'];
+    const searchSubset = createExerciseSearch(
+      catalogue.filter(({ id }) => expectedIds.includes(id)),
+    );
+
+    expect(searchSubset('').map(({ id }) => id)).toEqual(expectedIds);
+  });
+});
+
+describe('filters', () => {
+  it('combine muscle groups with OR', () => {
+    expect(searchIds('curl', { muscleGroups: ['biceps', 'hamstrings'] })).toEqual(
+      expect.arrayContaining(['barbell-curl', 'lying-leg-curl']),
+    );
+  });
+
+  it('omit other muscle groups', () => {
+    expect(searchIds('curl', { muscleGroups: ['hamstrings'] })).not.toContain('barbell-curl');
+  });
+
+  it('omit an exercise that needs more than the selected equipment', () => {
+    const ids = searchIds('dumbbell press', { equipment: ['dumbbells'] });
+
+    expect(ids).toContain('dumbbell-floor-press');
+    expect(ids).not.toContain('dumbbell-bench-press');
+  });
+
+  it('apply to a query without words', () => {
+    expect(searchIds('', { muscleGroups: ['calves'], equipment: ['none'] })).toEqual([
+      'bodyweight-calf-raise',
+      'single-leg-calf-raise',
+    ]);
+  });
+});
