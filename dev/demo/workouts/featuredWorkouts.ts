@@ -1,0 +1,205 @@
+import type { DemoWorkout } from './demoWorkout';
+
+export const FEATURED_WORKOUTS: DemoWorkout[] = [
+  {
+    name: 'Push Day Classic',
+    author: 'coach_maya',
+    description:
+      'A flat press, an incline press and an overhead press, then lighter work for delts and triceps. Add weight to the bench when all four sets reach 8.',
+    difficulty: 'intermediate',
+    goal: 'muscle',
+    saveCount: 58,
+    rows: [
+      ['barbell-bench-press', 4, 8],
+      ['incline-dumbbell-bench-press', 4, 10],
+      ['seated-dumbbell-shoulder-press', 3, 10],
+      ['cable-crossover', 3, 12],
+      ['dumbbell-lateral-raise', 4, 15],
+      ['cable-rope-pushdown', 4, 12],
+    ],
+  },
+  {
+    name: 'Pull Day: Width and Thickness',
+    author: 'coach_idris',
+    description:
+      'Pull from overhead, pull from the front, then curl. Swap the pull-ups for pulldowns if you cannot get 6 clean reps yet.',
+    difficulty: 'intermediate',
+    goal: 'muscle',
+    saveCount: 52,
+    rows: [
+      ['pull-up', 4, 8],
+      ['barbell-row', 4, 8],
+      ['seated-cable-row', 4, 10],
+      ['straight-arm-cable-pulldown', 3, 12],
+      ['ez-bar-curl', 4, 10],
+      ['dumbbell-hammer-curl', 3, 12],
+    ],
+  },
+  {
+    name: 'Leg Day Done Right',
+    author: 'coach_maya',
+    description:
+      'Squat and hinge while you are fresh, and let the machines finish the job. Keep two reps in reserve on the barbell lifts.',
+    difficulty: 'intermediate',
+    goal: 'muscle',
+    saveCount: 49,
+    rows: [
+      ['barbell-back-squat', 4, 8],
+      ['barbell-romanian-deadlift', 4, 10],
+      ['leg-press', 4, 12],
+      ['barbell-hip-thrust', 4, 10],
+      ['seated-leg-curl', 3, 12],
+      ['leg-extension', 3, 15],
+    ],
+  },
+  {
+    name: 'Two Dumbbells, Whole Body',
+    author: 'priya_at_home',
+    description:
+      'No bench and no rack. Lower and upper body take turns, so each gets a rest while the other works. I run it three times a week.',
+    difficulty: 'intermediate',
+    goal: 'muscle',
+    isFullBody: true,
+    saveCount: 55,
+    rows: [
+      ['dumbbell-goblet-squat', 4, 10],
+      ['dumbbell-floor-press', 4, 10],
+      ['dumbbell-romanian-deadlift', 4, 10],
+      ['bent-over-dumbbell-row', 4, 10],
+      ['standing-dumbbell-shoulder-press', 3, 10],
+      ['dumbbell-russian-twist', 3, 16],
+    ],
+  },
+  {
+    name: 'Floor Press Push',
+    author: 'coach_idris',
+    description:
+      'A full push day with dumbbells and a bit of floor. Pause with your elbows on the ground on each press, and take three seconds to lower.',
+    difficulty: 'intermediate',
+    goal: 'muscle',
+    saveCount: 41,
+    rows: [
+      ['dumbbell-floor-press', 4, 10],
+      ['standing-dumbbell-shoulder-press', 4, 10],
+      ['push-up', 3, 15],
+      ['dumbbell-lateral-raise', 4, 15],
+      ['dumbbell-floor-skull-crusher', 4, 10],
+      ['overhead-dumbbell-triceps-extension', 3, 12],
+    ],
+  },
+  {
+    name: 'Living Room Full Body',
+    author: 'coach_maya',
+    description:
+      'Half an hour and no equipment. Slow the lowering until the last two reps of each set are hard.',
+    difficulty: 'intermediate',
+    goal: 'muscle',
+    isFullBody: true,
+    saveCount: 46,
+    rows: [
+      ['bodyweight-split-squat', 3, 12],
+      ['push-up', 3, 12],
+      ['single-leg-glute-bridge', 3, 12],
+      ['back-widow', 3, 10],
+      ['hollow-body-hold', 3, 10],
+    ],
+  },
+  {
+    name: 'Big Three 5×5',
+    author: 'tomas_lifts',
+    description:
+      'Squat, bench, deadlift. Warm up to one working weight and stay there. Get every rep and you add 2.5 kg next time. Deadlifts stop at three sets.',
+    difficulty: 'intermediate',
+    goal: 'strength',
+    isFullBody: true,
+    saveCount: 44,
+    rows: [
+      ['barbell-back-squat', 5, 5],
+      ['barbell-bench-press', 5, 5],
+      ['barbell-deadlift', 3, 5],
+      ['chin-up', 5, 5],
+      ['barbell-overhead-press', 3, 5],
+      ['plank', 3, 15],
+    ],
+  },
+  {
+    name: 'Your First Gym Session',
+    author: 'coach_idris',
+    description:
+      'Five easy stations for a first visit. Pick a weight that you could lift 15 times, lift it 10 times, and note your seat settings for next time.',
+    difficulty: 'beginner',
+    goal: 'muscle',
+    isFullBody: true,
+    saveCount: 39,
+    rows: [
+      ['leg-press', 3, 10],
+      ['machine-chest-press', 3, 10],
+      ['lat-pulldown', 3, 10],
+      ['seated-leg-curl', 3, 10],
+      ['plank', 3, 10],
+    ],
+  },
+  {
+    name: 'Dumbbell Legs in 30',
+    author: 'coach_maya',
+    description:
+      'Four lifts that make moderate dumbbells feel heavy. Start the lunges on your weaker leg, and match the reps on the other.',
+    difficulty: 'intermediate',
+    goal: 'muscle',
+    saveCount: 36,
+    rows: [
+      ['dumbbell-front-squat', 4, 10],
+      ['dumbbell-romanian-deadlift', 4, 10],
+      ['dumbbell-reverse-lunge', 4, 10],
+      ['dumbbell-glute-bridge', 3, 15],
+    ],
+  },
+  {
+    name: 'One Bell Burner',
+    author: 'noor_swings',
+    description:
+      'One medium kettlebell and two square metres. Keep the swings crisp, and end a set early if your back starts doing the work.',
+    difficulty: 'intermediate',
+    goal: 'fatLoss',
+    isFullBody: true,
+    saveCount: 42,
+    rows: [
+      ['kettlebell-swing', 4, 15],
+      ['kettlebell-goblet-squat', 3, 15],
+      ['kettlebell-push-press', 3, 10],
+      ['single-arm-kettlebell-row', 3, 12],
+      ['mountain-climber', 2, 10],
+    ],
+  },
+  {
+    name: 'Dumbbell Back and Biceps',
+    author: 'coach_idris',
+    description:
+      'Two rows, a pullover and two curls, with no bench needed. Hold the top of each row for a second.',
+    difficulty: 'intermediate',
+    goal: 'muscle',
+    saveCount: 33,
+    rows: [
+      ['bent-over-dumbbell-row', 4, 10],
+      ['dumbbell-floor-pullover', 3, 12],
+      ['staggered-stance-dumbbell-row', 3, 10],
+      ['dumbbell-curl', 3, 10],
+      ['dumbbell-hammer-curl', 2, 12],
+    ],
+  },
+  {
+    name: 'Core in 15',
+    author: 'elin_runs',
+    description:
+      'A short, steady trunk routine for after a run or before breakfast. Breathe through the holds and keep your lower back still.',
+    difficulty: 'beginner',
+    goal: 'strength',
+    saveCount: 37,
+    rows: [
+      ['dead-bug', 2, 10],
+      ['plank', 2, 15],
+      ['side-plank', 2, 10],
+      ['bird-dog', 2, 10],
+    ],
+  },
+];

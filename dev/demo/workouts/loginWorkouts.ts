@@ -1,0 +1,98 @@
+import type { DemoWorkout } from './demoWorkout';
+
+export const LOGIN_WORKOUTS: DemoWorkout[] = [
+  {
+    name: 'Monday Upper',
+    author: 'alex_trains',
+    description: 'Bench first, before the morning rush. The row machine seat goes on 4.',
+    difficulty: 'intermediate',
+    goal: 'muscle',
+    saveCount: 0,
+    rows: [
+      ['barbell-bench-press', 4, 8],
+      ['machine-row', 4, 10],
+      ['seated-dumbbell-shoulder-press', 3, 10],
+      ['lat-pulldown', 4, 10],
+      ['dumbbell-curl', 3, 12],
+      ['cable-rope-pushdown', 3, 12],
+    ],
+  },
+  {
+    name: 'Midweek Lower',
+    author: 'alex_trains',
+    description: 'Add weight to the squat every second week. Do not skip the calves.',
+    difficulty: 'intermediate',
+    goal: 'muscle',
+    saveCount: 0,
+    rows: [
+      ['barbell-back-squat', 4, 8],
+      ['dumbbell-romanian-deadlift', 4, 10],
+      ['dumbbell-walking-lunge', 3, 12],
+      ['machine-hip-thrust', 3, 12],
+      ['machine-standing-calf-raise', 4, 12],
+      ['hanging-knee-raise', 3, 12],
+    ],
+  },
+  {
+    name: 'Away From Home',
+    author: 'alex_trains',
+    description: 'The minimum for work trips.',
+    difficulty: 'beginner',
+    goal: 'fatLoss',
+    isFullBody: true,
+    saveCount: 0,
+    rows: [
+      ['bodyweight-squat', 2, 20],
+      ['push-up', 2, 12],
+      ['bodyweight-reverse-lunge', 2, 12],
+      ['plank', 2, 15],
+    ],
+  },
+  {
+    name: 'Saturday Full Body',
+    author: 'sam_shares',
+    description:
+      'One squat, one hinge, two pushes and a pull. It covers everything when the week got away from you.',
+    difficulty: 'intermediate',
+    goal: 'muscle',
+    isFullBody: true,
+    saveCount: 13,
+    rows: [
+      ['machine-hack-squat', 4, 10],
+      ['incline-dumbbell-bench-press', 4, 10],
+      ['chin-up', 4, 8],
+      ['barbell-romanian-deadlift', 4, 10],
+      ['landmine-press', 3, 10],
+      ['cable-crunch', 3, 15],
+    ],
+  },
+  {
+    name: 'Overhead Press Builder',
+    author: 'sam_shares',
+    description:
+      'What finally moved my press. Strict sets first, then use your legs to get a heavier bar overhead.',
+    difficulty: 'intermediate',
+    goal: 'strength',
+    saveCount: 6,
+    rows: [
+      ['barbell-overhead-press', 5, 5],
+      ['barbell-push-press', 3, 3],
+      ['neutral-grip-pull-up', 4, 6],
+      ['triceps-dip', 3, 8],
+      ['cable-face-pull', 2, 15],
+    ],
+  },
+  {
+    name: 'Abs Finisher',
+    author: 'sam_shares',
+    description: 'Add it to the end of any gym day. Load it like any other muscle.',
+    difficulty: 'intermediate',
+    goal: 'muscle',
+    saveCount: 4,
+    rows: [
+      ['cable-crunch', 3, 12],
+      ['hanging-knee-raise', 3, 12],
+      ['cable-woodchop', 2, 12],
+    ],
+  },
+];
