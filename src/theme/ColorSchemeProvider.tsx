@@ -3,12 +3,14 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
 
-import { type ColorScheme, PALETTES } from './palettes';
+import { selectAppearance } from '@/state/device';
+import { useAppSelector } from '@/state/hooks';
+
+import { PALETTES } from './palettes';
 import { ColorSchemeContext } from './usePalette';
 
-type ColorSchemeProviderProps = { appearance: ColorScheme | 'system'; children: ReactNode };
-
-export function ColorSchemeProvider({ appearance, children }: ColorSchemeProviderProps) {
+export function ColorSchemeProvider({ children }: { children: ReactNode }) {
+  const appearance = useAppSelector(selectAppearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
 

@@ -81,3 +81,8 @@ export function getExerciseDifficulty(exercise: Pick<Exercise, 'difficulty'>): D
   const [beginner, intermediate, advanced] = DIFFICULTY_VALUES;
   return { 1: beginner, 2: intermediate, 3: advanced }[exercise.difficulty];
 }
+
+/** Falls back to the words of the id while the device's catalogue lacks the exercise. */
+export function getExerciseName(exerciseId: string, exercisesById: ExercisesById): string {
+  return exercisesById.get(exerciseId)?.name ?? exerciseId.replace(/-/g, ' ');
+}

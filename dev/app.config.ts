@@ -1,0 +1,3 @@
+import appJson from '../app.json';
+
+export default { ...appJson.expo, icon: '../assets/icon.png' };

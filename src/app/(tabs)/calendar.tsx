@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/Screen';
+
+export default function CalendarTab() {
+  return <Screen title="Calendar">{null}</Screen>;
+}

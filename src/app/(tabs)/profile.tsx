@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/Screen';
+
+export default function ProfileTab() {
+  return <Screen title="Profile">{null}</Screen>;
+}

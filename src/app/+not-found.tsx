@@ -1,0 +1,1 @@
+export { UnknownAddressScreen as default } from '@/features/shell/UnknownAddressScreen';

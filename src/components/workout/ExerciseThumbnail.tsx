@@ -1,0 +1,41 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import type { MuscleGroup } from '@/domain/tags';
+import { createStylesHook } from '@/theme/createStylesHook';
+import { RADIUS, SIZE } from '@/theme/tokens';
+
+import { MuscleFigure } from './MuscleFigure';
+
+const LOWER_BODY_GROUPS: MuscleGroup[] = ['quads', 'hamstrings', 'glutes', 'calves'];
+const ZOOMED_FIGURE_HEIGHT = 80;
+
+/** The half of the body figure that holds `muscleGroup`. */
+export const ExerciseThumbnail = memo(function ExerciseThumbnail({
+  muscleGroup,
+}: {
+  muscleGroup: MuscleGroup;
+}) {
+  const styles = useStyles();
+  const height = muscleGroup === 'fullBody' ? SIZE.control : ZOOMED_FIGURE_HEIGHT;
+  const justifyContent = LOWER_BODY_GROUPS.includes(muscleGroup) ? 'flex-end' : 'flex-start';
+  return (
+    <View style={[styles.frame, { justifyContent }]}>
+      <View>
+        <MuscleFigure mainGroups={[muscleGroup]} height={height} sides="best" />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createStylesHook((palette) => ({
+  frame: {
+    alignItems: 'center',
+    backgroundColor: palette.inset,
+    borderCurve: 'continuous',
+    borderRadius: RADIUS.small,
+    height: SIZE.control,
+    overflow: 'hidden',
+    width: SIZE.control,
+  },
+}));
