@@ -1,0 +1,38 @@
+import { countDaysBetween, type Week } from './localDate';
+
+function formatDateParts(date: string, parts: Intl.DateTimeFormatOptions): string {
+  // Parsed and formatted in UTC, so that the device's time zone cannot move the day.
+  return new Date(`${date}T00:00:00Z`).toLocaleDateString('en-GB', { ...parts, timeZone: 'UTC' });
+}
+
+/** Returns "June 2026". */
+export function formatMonthHeading(month: string): string {
+  return formatDateParts(`${month}-01`, { month: 'long', year: 'numeric' });
+}
+
+/** Returns "Friday 12 June", or "Today". */
+export function formatDayHeading(date: string, today: string): string {
+  if (date === today) {
+    return 'Today';
+  }
+  return formatDateParts(date, { weekday: 'long', day: 'numeric', month: 'long' });
+}
+
+/** Returns "29 Jun – 5 Jul". */
+export function formatWeekRange({ firstDate, lastDate }: Week): string {
+  return [firstDate, lastDate]
+    .map((date) => formatDateParts(date, { day: 'numeric', month: 'short' }))
+    .join(' – ');
+}
+
+/** Returns "today", "yesterday", "3d ago" or "2w ago". */
+export function formatDaysAgo(date: string, today: string): string {
+  const dayCount = countDaysBetween(date, today);
+  if (dayCount <= 0) {
+    return 'today';
+  }
+  if (dayCount === 1) {
+    return 'yesterday';
+  }
+  return dayCount < 14 ? `${dayCount}d ago` : `${Math.floor(dayCount / 7)}w ago`;
+}
