@@ -21,6 +21,18 @@ export function RowGroup({ children }: { children: ReactNode }) {
   );
 }
 
+type RowGroupItemProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
+
+/** One row of a RowGroup's look, for a virtualised list. */
+export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.surface, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
+      {children}
+    </View>
+  );
+}
+
 const useStyles = createStylesHook((palette) => ({
   surface: {
     backgroundColor: palette.card,
@@ -30,6 +42,8 @@ const useStyles = createStylesHook((palette) => ({
     borderWidth: StyleSheet.hairlineWidth,
     overflow: 'hidden',
   },
+  openTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0, borderTopWidth: 0 },
+  openBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   padded: { gap: SPACE.md, padding: SPACE.lg },
   // Clips the first row's top border.
   rows: { marginTop: -StyleSheet.hairlineWidth },
