@@ -1,0 +1,50 @@
+import { useCallback } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { type BuilderDraft, BuilderDraftSchema, EMPTY_DRAFT } from '@/domain/builder/draft';
+import type { ExercisesById } from '@/domain/exercises/exercise';
+import { selectExercisesById } from '@/state/catalogue';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { defineLocalDocument } from '@/state/localDocument';
+import type { AppThunk, RootState } from '@/state/store';
+import { selectOwnWorkouts } from '@/state/workouts';
+import { releaseDraftPhoto } from '@/state/workoutWrites';
+
+type DraftChange = Partial<BuilderDraft> | ((draft: BuilderDraft) => BuilderDraft);
+
+const draftDocument = defineLocalDocument('builderDraft', BuilderDraftSchema, EMPTY_DRAFT);
+
+export const selectDraft = draftDocument.selectValue;
+
+/** The stored workout that the draft edits. Undefined for a new or a since deleted workout. */
+export function selectEditedWorkout(state: RootState) {
+  const workoutId = selectDraft(state).original?.workoutId;
+  return workoutId ? selectOwnWorkouts(state).find(({ id }) => id === workoutId) : undefined;
+}
+
+/** Applies `change` synchronously, then removes the photo file that it dropped, if any. */
+export function changeDraft(change: DraftChange): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const previous = selectDraft(getState());
+    const next = typeof change === 'function' ? change(previous) : { ...previous, ...change };
+    const outcome = await dispatch(draftDocument.updateValue(next));
+    if (outcome.ok && previous.photo.kind === 'replaced' && previous.photo !== next.photo) {
+      await dispatch(releaseDraftPhoto(previous.photo.photoId));
+    }
+  };
+}
+
+export function useChangeDraft() {
+  const dispatch = useAppDispatch();
+  return useCallback((change: DraftChange) => void dispatch(changeDraft(change)), [dispatch]);
+}
+
+/** Subscribes to one part of the draft, so that a key press renders only its own field. */
+export function useDraftValue<Value>(
+  selectValue: (draft: BuilderDraft, exercisesById: ExercisesById) => Value,
+): Value {
+  return useAppSelector(
+    (state) => selectValue(selectDraft(state), selectExercisesById(state)),
+    shallowEqual,
+  );
+}

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { useStore } from 'react-redux';
+
+import { useConfirm } from '@/components/ui/ConfirmProvider';
+import {
+  type BuilderDraft,
+  createCopyDraft,
+  createEditDraft,
+  EMPTY_DRAFT,
+  hasDraftChanges,
+} from '@/domain/builder/draft';
+import { cleanName, truncateCodePoints } from '@/domain/text';
+import { type Workout, WORKOUT_LIMITS, type WorkoutContent } from '@/domain/workouts/workout';
+import { selectExercisesById } from '@/state/catalogue';
+import type { RootState } from '@/state/store';
+import { selectOwnWorkouts } from '@/state/workouts';
+
+import { selectDraft, useChangeDraft } from './draftDocument';
+
+/** The ways into the builder. Each asks before it replaces another unsaved draft. */
+export function useOpenBuilder() {
+  // The store is read on demand: a subscription would render the caller on each key press.
+  const store = useStore<RootState>();
+  const changeDraft = useChangeDraft();
+  const requestConfirmation = useConfirm();
+
+  function confirmDiscard({ name }: BuilderDraft) {
+    const shortName = truncateCodePoints(cleanName(name), WORKOUT_LIMITS.maxNameLength);
+    return requestConfirmation({
+      title: 'Discard your draft?',
+      message: `You have unsaved changes to ${shortName ? `“${shortName}”` : 'another workout'}.`,
+      confirmLabel: 'Discard draft',
+      cancelLabel: 'Back to my draft',
+      isDestructive: true,
+    });
+  }
+
+  async function openDraft(draft: BuilderDraft, { canResume }: { canResume: boolean }) {
+    const state = store.getState();
+    const current = selectDraft(state);
+    const isResumed = canResume && current.original?.workoutId === draft.original?.workoutId;
+    if (
+      !hasDraftChanges(current, selectExercisesById(state)) ||
+      (!isResumed && (await confirmDiscard(current)))
+    ) {
+      changeDraft(draft);
+    }
+    router.navigate('/builder');
+  }
+
+  function openNewWorkout() {
+    return openDraft(EMPTY_DRAFT, { canResume: true });
+  }
+
+  function openEditor(workout: Workout) {
+    const draft = createEditDraft(workout, selectExercisesById(store.getState()));
+    return openDraft(draft, { canResume: true });
+  }
+
+  function openCopy(content: WorkoutContent) {
+    const state = store.getState();
+    const takenNames = selectOwnWorkouts(state).map(({ name }) => name);
+    const draft = createCopyDraft(content, selectExercisesById(state), takenNames);
+    return openDraft(draft, { canResume: false });
+  }
+
+  return { openNewWorkout, openEditor, openCopy };
+}

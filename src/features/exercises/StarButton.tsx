@@ -1,0 +1,25 @@
+import Star from 'lucide-react-native/icons/star';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useRunAction } from '@/components/ui/useRunAction';
+import type { Exercise } from '@/domain/exercises/exercise';
+import { useAppSelector } from '@/state/hooks';
+import { selectStarredExerciseIds, setExerciseStarred } from '@/state/stars';
+
+type StarButtonProps = { exercise: Exercise; variant?: 'plain' | 'surface' };
+
+/** Saves the exercise to the library, or removes it from there. */
+export function StarButton({ exercise, variant }: StarButtonProps) {
+  const runAction = useRunAction();
+  const isStarred = useAppSelector((state) => selectStarredExerciseIds(state).has(exercise.id));
+  return (
+    <IconButton
+      icon={Star}
+      label={`${isStarred ? 'Unstar' : 'Star'} ${exercise.name}`}
+      variant={variant}
+      color={isStarred ? 'accentText' : 'textSecondary'}
+      isFilled={isStarred}
+      onPress={() => void runAction(setExerciseStarred(exercise.id, !isStarred))}
+    />
+  );
+}
