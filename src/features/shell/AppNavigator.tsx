@@ -6,6 +6,7 @@ import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
 import { SheetHost } from '@/components/ui/sheet/SheetHost';
 import { ToastProvider } from '@/components/ui/ToastProvider';
 import { SignInGate } from '@/features/auth/SignInGate';
+import { SyncAlerts } from '@/features/sync/SyncAlerts';
 import { selectAuthStatus } from '@/state/auth';
 import { useAppSelector } from '@/state/hooks';
 import { usePalette } from '@/theme/usePalette';
@@ -45,6 +46,7 @@ export function AppNavigator() {
           />
         </SheetHost>
       </ConfirmProvider>
+      <SyncAlerts />
     </ToastProvider>
   );
 }

@@ -2,6 +2,10 @@ import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 
 import { HOME_TABS } from '@/components/navigation/homeTabs';
 import { PillTabBar } from '@/components/navigation/PillTabBar';
+import { TabTitleStatusContext } from '@/components/ui/TitleBar';
+import { SyncStatusMark } from '@/features/sync/SyncStatusMark';
+
+const SYNC_STATUS_MARK = <SyncStatusMark />;
 
 function renderTabBar(props: BottomTabBarProps) {
   return <PillTabBar {...props} />;
@@ -9,10 +13,12 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export function HomeTabs() {
   return (
-    <Tabs backBehavior="history" tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {HOME_TABS.map(({ routeName }) => (
-        <Tabs.Screen key={routeName} name={routeName} />
-      ))}
-    </Tabs>
+    <TabTitleStatusContext value={SYNC_STATUS_MARK}>
+      <Tabs backBehavior="history" tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+        {HOME_TABS.map(({ routeName }) => (
+          <Tabs.Screen key={routeName} name={routeName} />
+        ))}
+      </Tabs>
+    </TabTitleStatusContext>
   );
 }

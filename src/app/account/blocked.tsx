@@ -1,0 +1,1 @@
+export { BlockedMembersScreen as default } from '@/features/account/BlockedMembersScreen';

@@ -1,0 +1,1 @@
+export { PendingChangesScreen as default } from '@/features/sync/PendingChangesScreen';

@@ -1,0 +1,57 @@
+import Ban from 'lucide-react-native/icons/ban';
+
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { FieldError } from '@/components/ui/Field';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { Text } from '@/components/ui/Text';
+import { useAppSelector } from '@/state/hooks';
+import { useSetBlockedMutation } from '@/state/remoteApi';
+import { selectBlockedMembers } from '@/state/shares';
+
+const EXPLANATION = "You don't see a blocked member's workouts, and they can't send you any.";
+
+export function BlockedMembersScreen() {
+  const blockedMembers = useAppSelector(selectBlockedMembers);
+  return (
+    <Screen title="Blocked members">
+      <ScreenScrollView>
+        {blockedMembers.length === 0 ? (
+          <StateMessage icon={Ban} title="You haven't blocked anyone" message={EXPLANATION} />
+        ) : (
+          <>
+            <Text color="textSecondary">{EXPLANATION}</Text>
+            <RowGroup>
+              {blockedMembers.map(({ username }) => (
+                <BlockedMemberRow key={username} username={username} />
+              ))}
+            </RowGroup>
+          </>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+function BlockedMemberRow({ username }: { username: string }) {
+  const [setBlocked, { isLoading, error }] = useSetBlockedMutation();
+  return (
+    <Row
+      title={`@${username}`}
+      trailing={
+        <Button
+          variant="plain"
+          label="Unblock"
+          accessibilityLabel={`Unblock @${username}`}
+          isLoading={isLoading}
+          onPress={() => setBlocked({ username, isBlocked: false })}
+        />
+      }
+    >
+      {error?.message !== undefined && <FieldError message={error.message} />}
+    </Row>
+  );
+}

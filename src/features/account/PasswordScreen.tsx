@@ -1,0 +1,64 @@
+import { goBack } from '@/components/navigation/goBack';
+import { Button } from '@/components/ui/Button';
+import { ControlledTextField } from '@/components/ui/ControlledTextField';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { Text } from '@/components/ui/Text';
+import { useToast } from '@/components/ui/ToastProvider';
+import { useSchemaForm } from '@/components/ui/useSchemaForm';
+import { type PasswordChange, PasswordChangeSchema } from '@/domain/accounts/account';
+import { changeOwnPassword } from '@/state/auth';
+import { useAppDispatch } from '@/state/hooks';
+
+export function PasswordScreen() {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+
+  async function submitChange(values: PasswordChange) {
+    const outcome = await dispatch(changeOwnPassword(values));
+    if (outcome.ok) {
+      showToast({ message: 'Password changed' });
+      goBack();
+    }
+    return outcome;
+  }
+
+  const { control, setFocus, submitForm, isSubmitting, failure } = useSchemaForm(
+    PasswordChangeSchema,
+    { currentPassword: '', newPassword: '' },
+    submitChange,
+  );
+
+  return (
+    <Screen
+      title="Change password"
+      footer={<Button label="Save password" isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <ScreenScrollView>
+        <Text color="textSecondary">Changing it signs you out on your other devices.</Text>
+        <ControlledTextField
+          control={control}
+          name="currentPassword"
+          label="Current password"
+          secureTextEntry
+          autoComplete="current-password"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('newPassword')}
+        />
+        <ControlledTextField
+          control={control}
+          name="newPassword"
+          label="New password"
+          hint="At least 8 characters."
+          secureTextEntry
+          autoComplete="new-password"
+          enterKeyHint="done"
+          onSubmitEditing={submitForm}
+        />
+        {failure && <FailureNotice failure={failure} onRetry={submitForm} />}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
