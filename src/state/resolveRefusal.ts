@@ -6,8 +6,7 @@ import { createRecordsSelector, selectSyncedWorkout } from './cache/selectors';
 import { editOutboxAndSend } from './core/scheduler';
 import { createAccountThunk, parseInput } from './core/tasks';
 import type { AccountScope } from './core/types';
-import { isPhotoOfWorkout, type OutboxEntry, type Write } from './outbox/entry';
-import { reviseEntry } from './outbox/persistence';
+import { isPhotoOfWorkout, type OutboxEntry, reviseEntry, type Write } from './outbox/entry';
 import { selectOwnWorkouts } from './workouts';
 import { assertNameIsFree } from './workoutWrites';
 
@@ -62,10 +61,10 @@ export function resolveRefusal(entryId: string, resolution: Resolution) {
       const write = resolveWrite(scope, refused.write, resolution);
       return entries.map((entry) => {
         if (entry === refused) {
-          return reviseEntry(scope, entry, { write, refusal: null });
+          return reviseEntry(entry, { write, refusal: null });
         }
         return isParkedPhoto(entry)
-          ? reviseEntry(scope, entry, { write: { ...entry.write, recordId: write.recordId } })
+          ? reviseEntry(entry, { write: { ...entry.write, recordId: write.recordId } })
           : entry;
       });
     }),

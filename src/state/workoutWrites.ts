@@ -51,11 +51,16 @@ function parseContent(scope: AccountScope, content: WorkoutContent): WorkoutCont
   );
 }
 
+/** Two workouts share a name until a clash is resolved, and both stay editable meanwhile. */
+function keepsName(write: Write): boolean {
+  return write.kind === 'updateWorkout' && write.ancestors[0]?.name === write.content.name;
+}
+
 function enqueueWorkoutWrites(scope: AccountScope, writes: Write[]): Promise<void> {
   return editOutboxAndSend(scope, (entries) => {
     // Checked under the outbox's lock, so that a double tap cannot queue one name twice.
     for (const write of writes) {
-      if ('content' in write) {
+      if ('content' in write && !keepsName(write)) {
         assertNameIsFree(scope, write.recordId, write.content.name);
       }
     }

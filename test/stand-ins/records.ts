@@ -62,9 +62,9 @@ export async function registerMember(server: TestBackend, { isPublic = false } =
     api,
     user: await api.updateMe({ isPublic }),
     /** The workout is as visible as the profile unless `overrides` says otherwise. */
-    addWorkout: (overrides?: Partial<WorkoutContent>) =>
+    addWorkout: (overrides?: Partial<WorkoutContent>, id: string = randomUUID()) =>
       api.createWorkout({
-        id: randomUUID(),
+        id,
         ...buildContent({ visibility: isPublic ? 'public' : 'private', ...overrides }),
       }),
   };

@@ -5,6 +5,7 @@ import {
   isPhotoOfWorkout,
   isSameRecord,
   type OutboxEntry,
+  reviseEntry,
   type Write,
 } from './entry';
 
@@ -39,20 +40,18 @@ function mergeEdits({ write: earlier, refusal }: OutboxEntry, later: Write): Wri
 }
 
 /** Drops superseded entries and merges consecutive edits of one workout. */
-export function compactEntries(entries: OutboxEntry[], generateId: () => string): OutboxEntry[] {
+export function compactEntries(entries: OutboxEntry[]): OutboxEntry[] {
   let compacted: OutboxEntry[] = [];
   for (const entry of entries) {
     compacted = compacted.filter((earlier) => !isSuperseded(earlier, entry.write));
     const previous = compacted.findLast(({ write }) => isSameRecord(write, entry.write));
     const write = previous && mergeEdits(previous, entry.write);
     if (previous && write) {
-      compacted[compacted.indexOf(previous)] = {
-        ...entry,
-        id: generateId(),
+      compacted[compacted.indexOf(previous)] = reviseEntry(entry, {
         sequence: previous.sequence,
         replacedIds: [previous, entry].flatMap(({ id, replacedIds }) => [id, ...replacedIds]),
         write,
-      };
+      });
     } else {
       compacted.push(entry);
     }

@@ -81,3 +81,11 @@ export function isPhotoOfWorkout(photoWrite: Write, workoutWrite: Write): boolea
     getRecordType(workoutWrite) === 'workout'
   );
 }
+
+/**
+ * Returns the entry that replaces `entry`. Its id derives from the old one, so two tabs that record
+ * the same refusal write the same storage key.
+ */
+export function reviseEntry(entry: OutboxEntry, changes: Partial<OutboxEntry>): OutboxEntry {
+  return { ...entry, id: `${entry.id}+`, replacedIds: [entry.id], ...changes };
+}

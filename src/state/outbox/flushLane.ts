@@ -1,15 +1,20 @@
+import { hasFailureCode, RequestError, type RequestFailure } from '@/api/RequestError';
+
 import { captureOutcome } from '../core/tasks';
 import type { AccountScope, Lane, LaneResult } from '../core/types';
-import type { ActionFailure } from '../outcome';
-import { getRecordType, type OutboxEntry } from './entry';
+import { getRecordType, type OutboxEntry, reviseEntry } from './entry';
 import { isReadyToSend, takesReleasedName } from './ordering';
-import { editOutbox, loadOutbox, reviseEntry } from './persistence';
+import { editOutbox, loadOutbox } from './persistence';
 import { sendEntry } from './sendEntry';
 
 /** After one of these, every other entry would fail as well. */
-const LANE_FAILURE_CODES: ActionFailure['code'][] = ['offline', 'rateLimited', 'unauthenticated'];
-/** These may be particular to one entry, so the remaining entries are still tried. */
-const ENTRY_FAILURE_CODES: ActionFailure['code'][] = ['timeout', 'internal', 'unavailable'];
+const LANE_FAILURE_CODES = ['offline', 'rateLimited', 'unauthenticated'] as const;
+const TRANSIENT_FAILURE_CODES = [
+  ...LANE_FAILURE_CODES,
+  'timeout',
+  'internal',
+  'unavailable',
+] as const;
 
 function getLane({ write }: OutboxEntry): Lane {
   return getRecordType(write) === 'photo' ? 'photos' : 'records';
@@ -22,17 +27,30 @@ function removeAcknowledgedEntry(scope: AccountScope, acknowledged: OutboxEntry)
       .map((entry) => {
         const isNameFreed =
           entry.refusal?.code === 'nameTaken' && takesReleasedName(entry.write, acknowledged.write);
-        return isNameFreed ? reviseEntry(scope, entry, { refusal: null }) : entry;
+        return isNameFreed ? reviseEntry(entry, { refusal: null }) : entry;
       }),
   );
 }
 
-function markEntryRefused(scope: AccountScope, entryId: string, { code, message }: ActionFailure) {
+function markEntryRefused(scope: AccountScope, entryId: string, { code, message }: RequestFailure) {
   return editOutbox(scope, (entries) =>
     entries.map((entry) =>
-      entry.id === entryId ? reviseEntry(scope, entry, { refusal: { code, message } }) : entry,
+      entry.id === entryId ? reviseEntry(entry, { refusal: { code, message } }) : entry,
     ),
   );
+}
+
+/** Resolves once `entry` is acknowledged or refused, and rejects if it must be sent again. */
+async function settleEntry(scope: AccountScope, entry: OutboxEntry): Promise<void> {
+  try {
+    await sendEntry(scope, entry);
+  } catch (error) {
+    if (error instanceof RequestError && !hasFailureCode(error, ...TRANSIENT_FAILURE_CODES)) {
+      return markEntryRefused(scope, entry.id, error.failure);
+    }
+    throw error;
+  }
+  await removeAcknowledgedEntry(scope, entry);
 }
 
 /** Tries each ready entry of `lane` once, one at a time. The two lanes run concurrently. */
@@ -52,17 +70,13 @@ export function flushLane(scope: AccountScope, lane: Lane): Promise<LaneResult> 
       if (!entry) {
         return { hasSettledEntries, needsRetry: failedIds.size > 0 };
       }
-      const outcome = await captureOutcome(scope.device, () => sendEntry(scope, entry));
+      const outcome = await captureOutcome(scope.device, () => settleEntry(scope, entry));
       if (outcome.ok) {
-        await removeAcknowledgedEntry(scope, entry);
         hasSettledEntries = true;
-      } else if (LANE_FAILURE_CODES.includes(outcome.failure.code)) {
+      } else if (LANE_FAILURE_CODES.some((code) => code === outcome.failure.code)) {
         return { hasSettledEntries, needsRetry: true };
-      } else if (ENTRY_FAILURE_CODES.includes(outcome.failure.code)) {
-        failedIds.add(entry.id);
       } else {
-        await markEntryRefused(scope, entry.id, outcome.failure);
-        hasSettledEntries = true;
+        failedIds.add(entry.id);
       }
     }
   });

@@ -96,7 +96,7 @@ export function editOutbox(
 ): Promise<void> {
   return scope.runExclusive(async () => {
     const before = await loadEntries(scope);
-    const after = compactEntries(editEntries(before), scope.services.generateUuid);
+    const after = compactEntries(editEntries(before));
     const removedEntries = before.filter((entry) => !after.includes(entry));
     await writeEntries(
       scope,
@@ -130,13 +130,4 @@ export function appendWrites(
     write,
   }));
   return [...entries, ...newEntries];
-}
-
-/** Returns the entry that replaces `entry`, with `changes` applied. */
-export function reviseEntry(
-  scope: AccountScope,
-  entry: OutboxEntry,
-  changes: Partial<Pick<OutboxEntry, 'refusal' | 'write'>>,
-): OutboxEntry {
-  return { ...entry, ...changes, id: scope.services.generateUuid(), replacedIds: [entry.id] };
 }

@@ -1,7 +1,7 @@
 import type { KeyValueStore } from '@/services/types';
 
 import { createMutex } from '../core/concurrency';
-import { filterOldMonthKeys } from './keys';
+import { findKeyToEvict } from './keys';
 
 export class StorageFullError extends Error {
   constructor(cause: unknown) {
@@ -10,7 +10,7 @@ export class StorageFullError extends Error {
   }
 }
 
-/** Runs operations on `store` in call order, and evicts old session months when a write fails. */
+/** Runs operations on `store` in call order, and evicts cached partitions when a write fails. */
 export function createDeviceStorage(store: KeyValueStore) {
   const runExclusive = createMutex();
 
@@ -18,12 +18,12 @@ export function createDeviceStorage(store: KeyValueStore) {
     try {
       await store.setItem(key, text);
     } catch (error) {
-      const [oldestKey] = filterOldMonthKeys([...new Set([key, ...(await store.getAllKeys())])]);
-      if (oldestKey === undefined) {
+      const evictedKey = findKeyToEvict(await store.getAllKeys(), key);
+      if (evictedKey === undefined) {
         throw error;
       }
-      await store.removeItem(oldestKey);
-      if (oldestKey !== key) {
+      await store.removeItem(evictedKey);
+      if (evictedKey !== key) {
         await writeWithEviction(key, text);
       }
     }

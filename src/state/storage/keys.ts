@@ -1,3 +1,5 @@
+import type { CollectionName } from '@/domain/sync/partition';
+
 /** The version of the storage format, which docs/offline.md describes. Every key carries it. */
 const FORMAT_VERSION = 1;
 const ROOT_PREFIX = `setfolk/v${FORMAT_VERSION}/`;
@@ -27,10 +29,32 @@ export type AccountKeys = ReturnType<typeof getAccountKeys>;
 /** The latest session months are loaded at start, and never evicted. */
 export const RECENT_MONTH_COUNT = 2;
 
+function filterPartitionKeys(keys: readonly string[], collection: CollectionName): string[] {
+  return keys
+    .filter(
+      (key) => key.startsWith(ROOT_PREFIX) && key.includes(`/cache/partitions/${collection}/`),
+    )
+    .sort();
+}
+
 /** Returns the keys of all session months but the most recent ones, oldest first. */
 export function filterOldMonthKeys(keys: readonly string[]): string[] {
-  return keys
-    .filter((key) => key.startsWith(ROOT_PREFIX) && key.includes('/cache/partitions/sessions/'))
-    .sort()
-    .slice(0, -RECENT_MONTH_COUNT);
+  return filterPartitionKeys(keys, 'sessions').slice(0, -RECENT_MONTH_COUNT);
+}
+
+/**
+ * Returns the key to remove so that `writtenKey` may fit, which is `writtenKey` itself if it is the
+ * oldest month. Only data that exists nowhere else may displace featured and saved workouts.
+ */
+export function findKeyToEvict(
+  storedKeys: readonly string[],
+  writtenKey: string,
+): string | undefined {
+  const [oldestMonthKey] = filterOldMonthKeys([...new Set([writtenKey, ...storedKeys])]);
+  if (oldestMonthKey !== undefined || writtenKey.includes('/cache/')) {
+    return oldestMonthKey;
+  }
+  return (
+    filterPartitionKeys(storedKeys, 'featured')[0] ?? filterPartitionKeys(storedKeys, 'saves')[0]
+  );
 }
