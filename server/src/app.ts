@@ -3,11 +3,12 @@ import Fastify from 'fastify';
 
 import { registerApi } from './api';
 import type { App, ServerContext } from './context';
-import { createUnknownPathError } from './http/ApiError';
+import { createUnknownPathError } from './http/HttpError';
 import { SERVER_LIMITS } from './limits';
 import { sendError } from './plugins/errors';
 import { createLoggingOptions } from './plugins/logging';
 import { registerSecurityHeaders } from './plugins/securityHeaders';
+import { registerConnectionDrain } from './plugins/shutdown';
 import { registerWebApp } from './web/routes';
 
 // Long enough for a 5 MB photo on a weak signal.
@@ -26,6 +27,7 @@ export function buildApp(context: ServerContext, webRoot?: string): App {
   }).withTypeProvider();
 
   app.setErrorHandler(sendError);
+  registerConnectionDrain(app);
   registerSecurityHeaders(app);
   app.register(async (apiScope: App) => {
     await apiScope.register(compress, { encodings: ['gzip'], globalDecompression: false });

@@ -6,7 +6,7 @@ import { type User, UsernameSchema } from '../../../src/domain/accounts/account'
 import { replacePassword } from '../auth/passwords';
 import { connectDatabase, type Database } from '../db/database';
 import { describeDatabaseFailure } from '../db/errors';
-import { ApiError } from '../http/ApiError';
+import { HttpError } from '../http/HttpError';
 import { type Environment, parseSettings } from '../settings';
 import { getUserByUsername, setTrainerFlag } from './queries';
 
@@ -47,7 +47,7 @@ export async function runAdminCommand(args: string[], env: Environment): Promise
   try {
     return await runCommand(database, await getUserByUsername(database, cleanUsername));
   } catch (error) {
-    throw error instanceof ApiError ? error : new Error(describeDatabaseFailure(error));
+    throw error instanceof HttpError ? error : new Error(describeDatabaseFailure(error));
   } finally {
     await database.$client.end();
   }

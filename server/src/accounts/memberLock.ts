@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { User } from '../../../src/domain/accounts/account';
 import { type Database, defineQuery } from '../db/database';
 import { users } from '../db/schema';
-import { createSignedOutError } from '../http/ApiError';
+import { createSignedOutError } from '../http/HttpError';
 import { userFields } from './userFields';
 
 const lockUser = defineQuery((database) =>

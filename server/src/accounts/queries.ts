@@ -3,7 +3,7 @@ import { eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { User } from '../../../src/domain/accounts/account';
 import { type Database, defineQuery } from '../db/database';
 import { deletedWorkouts, saves, users, workouts } from '../db/schema';
-import { createFieldError } from '../http/ApiError';
+import { createFieldError } from '../http/HttpError';
 import { runWithMemberLock } from './memberLock';
 import { userFields } from './userFields';
 

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { formatCount } from '../../../src/domain/text';
 import type { Database } from '../db/database';
 import { users } from '../db/schema';
-import { ApiError } from '../http/ApiError';
+import { HttpError } from '../http/HttpError';
 import { revokeMemberTokens } from './tokens';
 
 // The library's default algorithm is Argon2id. `memoryCost` is in KiB.
@@ -42,7 +42,7 @@ function assertNotLocked(lockedUntil: number): void {
       seconds < 60
         ? formatCount(seconds, 'second')
         : formatCount(Math.ceil(seconds / 60), 'minute');
-    throw new ApiError('rateLimited', `Too many wrong passwords. Try again in ${delay}.`, {
+    throw new HttpError('rateLimited', `Too many wrong passwords. Try again in ${delay}.`, {
       retryAfterSeconds: seconds,
     });
   }

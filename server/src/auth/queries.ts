@@ -9,7 +9,7 @@ import type { Credentials } from '../../../src/domain/responses';
 import { userFields } from '../accounts/userFields';
 import { type Database, getOnlyRow } from '../db/database';
 import { users } from '../db/schema';
-import { ApiError, createFieldError } from '../http/ApiError';
+import { HttpError, createFieldError } from '../http/HttpError';
 import { hashPassword, replacePassword, runWithPassword } from './passwords';
 import { issueToken } from './tokens';
 
@@ -46,7 +46,7 @@ export async function signInMember(
     // An unknown address takes as long as a wrong password.
     await hashPassword(password);
   }
-  throw new ApiError('wrongCredentials', 'Wrong e-mail address or password');
+  throw new HttpError('wrongCredentials', 'Wrong e-mail address or password');
 }
 
 export async function changeMemberPassword(

@@ -3,7 +3,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { getUserByUsername } from '../accounts/queries';
 import type { Database } from '../db/database';
 import { blocks, shares, users } from '../db/schema';
-import { createFieldError } from '../http/ApiError';
+import { createFieldError } from '../http/HttpError';
 
 export async function hasBlocked(
   database: Database,

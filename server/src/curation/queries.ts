@@ -7,7 +7,7 @@ import type { ReportReason } from '../../../src/domain/workouts/report';
 import type { Workout } from '../../../src/domain/workouts/workout';
 import { type Database, defineQuery } from '../db/database';
 import { reports, workouts } from '../db/schema';
-import { ApiError, createWorkoutRemovedError } from '../http/ApiError';
+import { HttpError, createWorkoutRemovedError } from '../http/HttpError';
 import { defineKeyset, FIRST_CURSOR, PAGE_ROW_LIMIT, toPage } from '../http/pagination';
 import { findWorkout, getExistingWorkout } from '../workouts/queries';
 import { workoutFields } from '../workouts/workoutFields';
@@ -69,7 +69,7 @@ export async function addReport(
 ): Promise<void> {
   const workout = await getExistingWorkout(database, workoutId);
   if (!getWorkoutPermissions(workout, reporter).canReport) {
-    throw new ApiError('forbidden', "You can't report your own workout");
+    throw new HttpError('forbidden', "You can't report your own workout");
   }
   await database
     .insert(reports)
@@ -116,6 +116,6 @@ export async function updateFeatured(
     return workout;
   }
   throw (await findWorkout(database, id))
-    ? new ApiError('notPublic', 'Only a public workout can be featured')
+    ? new HttpError('notPublic', 'Only a public workout can be featured')
     : createWorkoutRemovedError();
 }

@@ -9,7 +9,7 @@ import {
 } from '../../../src/domain/exercises/exercise';
 import type { Database } from '../db/database';
 import { exercises } from '../db/schema';
-import { createFieldError } from '../http/ApiError';
+import { createFieldError } from '../http/HttpError';
 
 export const UNKNOWN_EXERCISE_MESSAGE = "This exercise isn't in the exercise list";
 

@@ -2,7 +2,7 @@ import fastq from 'fastq';
 import sharp from 'sharp';
 
 import { PHOTO_LIMITS } from '../../../src/domain/workouts/photo';
-import { ApiError } from '../http/ApiError';
+import { HttpError } from '../http/HttpError';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 // Above a 200-megapixel phone camera. Its baseline JPEG is decoded in strips, at reduced size.
@@ -32,7 +32,7 @@ async function createRenditions(upload: Buffer): Promise<ProcessedPhoto> {
     failOn: 'error',
   }).metadata();
   if (width * height > (isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_BASELINE_PIXELS)) {
-    throw new ApiError('tooLarge', 'This photo has too many pixels. Choose a smaller one.');
+    throw new HttpError('tooLarge', 'This photo has too many pixels. Choose a smaller one.');
   }
   const image = await resizeJpeg(upload, PHOTO_LIMITS.longEdgePixels);
   return { image, thumbnail: await resizeJpeg(image, PHOTO_LIMITS.thumbnailLongEdgePixels) };
@@ -44,13 +44,13 @@ const queue = fastq.promise(createRenditions, MAX_CONCURRENT_PHOTOS);
 export async function processPhoto(upload: Buffer): Promise<ProcessedPhoto> {
   // Checked here, so that no other format's decoder ever sees an upload.
   if (!upload.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
-    throw new ApiError('unsupportedMediaType', 'A photo must be a JPEG');
+    throw new HttpError('unsupportedMediaType', 'A photo must be a JPEG');
   }
   try {
     return await queue.push(upload);
   } catch (error) {
-    throw error instanceof ApiError
+    throw error instanceof HttpError
       ? error
-      : new ApiError('unsupportedMediaType', 'This photo is damaged. Choose another.');
+      : new HttpError('unsupportedMediaType', 'This photo is damaged. Choose another.');
   }
 }

@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 
 import { PHOTO_LIMITS } from '../../../src/domain/workouts/photo';
-import { ApiError, createFieldError } from '../http/ApiError';
+import { HttpError, createFieldError } from '../http/HttpError';
 
 const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 const MULTIPART_LIMITS = { fileSize: PHOTO_LIMITS.maxBytes, files: 1, fields: 8, fieldSize: 1024 };
@@ -13,7 +13,7 @@ async function readFirstFile(request: FastifyRequest) {
     const part = await request.file({ limits: MULTIPART_LIMITS, throwFileSizeLimit: false });
     return part && { part, bytes: await part.toBuffer() };
   } catch {
-    throw new ApiError('invalidInput', "The photo didn't arrive whole. Try again.");
+    throw new HttpError('invalidInput', "The photo didn't arrive whole. Try again.");
   }
 }
 
@@ -22,18 +22,18 @@ export async function readUpload(
   request: FastifyRequest,
 ): Promise<{ bytes: Buffer; fields: object }> {
   if (!request.isMultipart()) {
-    throw new ApiError('unsupportedMediaType', 'Send the photo as multipart form data');
+    throw new HttpError('unsupportedMediaType', 'Send the photo as multipart form data');
   }
   const declaredBytes = Number(request.headers['content-length']);
   if (declaredBytes > PHOTO_LIMITS.maxBytes + MAX_MULTIPART_OVERHEAD_BYTES) {
-    throw new ApiError('tooLarge', TOO_LARGE_MESSAGE);
+    throw new HttpError('tooLarge', TOO_LARGE_MESSAGE);
   }
   const file = await readFirstFile(request);
   if (file?.part.fieldname !== 'photo') {
     throw createFieldError('invalidInput', 'photo', 'Choose a photo');
   }
   if (file.part.file.truncated) {
-    throw new ApiError('tooLarge', TOO_LARGE_MESSAGE);
+    throw new HttpError('tooLarge', TOO_LARGE_MESSAGE);
   }
   return { bytes: file.bytes, fields: file.part.fields };
 }

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { UuidSchema } from '../../../src/domain/scalars';
 import type { App, ServerContext } from '../context';
-import { ApiError } from '../http/ApiError';
+import { HttpError } from '../http/HttpError';
 import { IMMUTABLE_CACHE_CONTROL } from '../http/caching';
 import { IdParamsSchema, NO_CONTENT_RESPONSE } from '../http/schemas';
 import { assertMaySendFeatured } from '../plugins/access';
@@ -26,7 +26,7 @@ export function registerPhotoFileRoutes(app: App, { database }: ServerContext): 
         v.is(UuidSchema, id) &&
         (await findPhotoJpeg(database, id, smallSuffix ? 'thumbnail' : 'image'));
       if (!jpeg) {
-        throw new ApiError('notFound', 'This photo was removed');
+        throw new HttpError('notFound', 'This photo was removed');
       }
       return reply.type('image/jpeg').header('cache-control', IMMUTABLE_CACHE_CONTROL).send(jpeg);
     },

@@ -4,7 +4,7 @@ import type { User } from '../../../src/domain/accounts/account';
 import { findUserByToken } from '../auth/tokens';
 import type { App } from '../context';
 import type { Database } from '../db/database';
-import { ApiError, createSignedOutError } from '../http/ApiError';
+import { HttpError, createSignedOutError } from '../http/HttpError';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -37,7 +37,7 @@ export function requireMember(scope: App, database: Database): void {
 export function requireTrainer(scope: App): void {
   scope.addHook('onRequest', async (request) => {
     if (!request.viewer.isTrainer) {
-      throw new ApiError('forbidden', 'Only trainers can do this');
+      throw new HttpError('forbidden', 'Only trainers can do this');
     }
   });
 }
@@ -45,6 +45,6 @@ export function requireTrainer(scope: App): void {
 /** Refuses `featured` from anyone but a trainer, where validation would silently drop it. */
 export function assertMaySendFeatured(body: unknown, sender?: User): void {
   if (typeof body === 'object' && body !== null && 'featured' in body && !sender?.isTrainer) {
-    throw new ApiError('forbidden', 'Only trainers can feature a workout');
+    throw new HttpError('forbidden', 'Only trainers can feature a workout');
   }
 }

@@ -1,7 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 
 import type { App } from '../context';
-import { ApiError } from '../http/ApiError';
+import { HttpError } from '../http/HttpError';
 
 const TRACKED_KEY_COUNT = 50_000;
 
@@ -10,7 +10,7 @@ export async function registerRateLimits(app: App): Promise<void> {
     global: false,
     timeWindow: '1 minute',
     errorResponseBuilder: (_request, { after }) =>
-      new ApiError('rateLimited', `That's a lot at once. Try again in ${after}.`),
+      new HttpError('rateLimited', `That's a lot at once. Try again in ${after}.`),
   });
 }
 

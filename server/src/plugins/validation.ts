@@ -1,8 +1,9 @@
+import pickBy from 'lodash/pickBy';
 import * as v from 'valibot';
 
 import { collectFieldMessages } from '../../../src/domain/errors';
 import type { App } from '../context';
-import { ApiError } from '../http/ApiError';
+import { HttpError } from '../http/HttpError';
 
 const MAX_REPORTED_ISSUES = 50;
 
@@ -13,14 +14,16 @@ function getFallbackMessage(issue: v.BaseIssue<unknown>): string {
   return issue.received === 'undefined' ? 'This is required' : "This isn't in the expected form";
 }
 
-function compileValidator(schema: RequestSchema) {
+function compileValidator(schema: RequestSchema, isQuery: boolean) {
   // An absent field is passed as undefined, so that it gets its own schema's message.
   const absentFields = Object.fromEntries(
     Object.keys(schema.entries).map((key) => [key, undefined]),
   );
 
   return (input: unknown) => {
-    const fields = typeof input === 'object' ? { ...absentFields, ...input } : input;
+    // An empty query parameter, such as `?cursor=`, counts as absent.
+    const given = isQuery ? pickBy(input as object) : input;
+    const fields = typeof given === 'object' ? { ...absentFields, ...given } : given;
     const result = v.safeParse(schema, fields, {
       abortPipeEarly: true,
       message: getFallbackMessage,
@@ -29,13 +32,15 @@ function compileValidator(schema: RequestSchema) {
       return { value: result.output };
     }
     const messages = collectFieldMessages(result.issues.slice(0, MAX_REPORTED_ISSUES));
-    return { error: new ApiError('invalidInput', result.issues[0].message, { fields: messages }) };
+    return { error: new HttpError('invalidInput', result.issues[0].message, { fields: messages }) };
   };
 }
 
 /** Parses JSON bodies, and validates each route's params, query and body with Valibot. */
 export function registerValidation(app: App): void {
-  app.setValidatorCompiler<RequestSchema>(({ schema }) => compileValidator(schema));
+  app.setValidatorCompiler<RequestSchema>(({ schema, httpPart }) =>
+    compileValidator(schema, httpPart === 'querystring'),
+  );
 
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();

@@ -5,7 +5,7 @@ import type { Page } from '../../../src/domain/responses';
 import { formatCount } from '../../../src/domain/text';
 import { type Database, defineQuery } from '../db/database';
 import { saves, workouts } from '../db/schema';
-import { ApiError, createWorkoutRemovedError } from '../http/ApiError';
+import { HttpError, createWorkoutRemovedError } from '../http/HttpError';
 import { defineKeyset, FIRST_CURSOR, PAGE_ROW_LIMIT, toPage } from '../http/pagination';
 import { SERVER_LIMITS } from '../limits';
 import { isListedForViewer, viewerUid } from '../workouts/visibility';
@@ -94,11 +94,11 @@ export async function addSave(
   }
   const isInLibrary = state.savedAt !== null || state.ownerUid === uid;
   if (!isInLibrary && !state.isPublic) {
-    throw new ApiError('notPublic', "This workout isn't public, so it can't be saved");
+    throw new HttpError('notPublic', "This workout isn't public, so it can't be saved");
   }
   const { maxSavesPerMember } = SERVER_LIMITS;
   if (!isInLibrary && (await database.$count(saves, eq(saves.uid, uid))) >= maxSavesPerMember) {
-    throw new ApiError(
+    throw new HttpError(
       'limitReached',
       `You have ${formatCount(maxSavesPerMember, 'saved workout')}. Remove one to make room.`,
     );

@@ -9,7 +9,7 @@ import { getMonthBucket } from '../../../src/domain/sync/partition';
 import { runWithMemberLock } from '../accounts/memberLock';
 import { type Database, defineQuery, getOnlyRow } from '../db/database';
 import { deletedSessions, deletedWorkouts, sessions, workouts } from '../db/schema';
-import { ApiError } from '../http/ApiError';
+import { HttpError } from '../http/HttpError';
 import { defineKeyset, FIRST_CURSOR, PAGE_ROW_LIMIT, toPage } from '../http/pagination';
 import { viewerUid } from '../workouts/visibility';
 
@@ -64,7 +64,7 @@ async function findOwnSession(
 ): Promise<CompletedSession | undefined> {
   const [session] = await selectSession(database).execute({ id });
   if (session && session.uid !== uid) {
-    throw new ApiError('forbidden', 'This session belongs to another member');
+    throw new HttpError('forbidden', 'This session belongs to another member');
   }
   return session;
 }
@@ -83,7 +83,7 @@ export function recordSession(
     }
     const isTombstone = and(eq(deletedSessions.uid, uid), eq(deletedSessions.id, id));
     if ((await transaction.$count(deletedSessions, isTombstone)) > 0) {
-      throw new ApiError('notFound', 'This session was deleted');
+      throw new HttpError('notFound', 'This session was deleted');
     }
     await transaction.insert(sessions).values({ ...input, uid, month: getMonthBucket(date) });
     await transaction

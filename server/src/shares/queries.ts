@@ -8,7 +8,7 @@ import { getUserByUsername } from '../accounts/queries';
 import { hasBlocked } from '../blocks/queries';
 import { type Database, defineQuery } from '../db/database';
 import { shares, users, workouts } from '../db/schema';
-import { ApiError, createFieldError } from '../http/ApiError';
+import { HttpError, createFieldError } from '../http/HttpError';
 import { defineKeyset, FIRST_CURSOR, PAGE_ROW_LIMIT, toPage } from '../http/pagination';
 import { getExistingWorkout } from '../workouts/queries';
 import { isNotBlockedByViewer, maskHiddenReason, viewerUid } from '../workouts/visibility';
@@ -65,7 +65,7 @@ export async function addShare(
 ): Promise<void> {
   const workout = await getExistingWorkout(database, workoutId);
   if (!getWorkoutPermissions(workout, sender).canSend) {
-    throw new ApiError('notPublic', "This workout isn't public, so only its owner can send it");
+    throw new HttpError('notPublic', "This workout isn't public, so only its owner can send it");
   }
   const recipient = await getUserByUsername(database, recipientUsername);
   if (recipient.uid === sender.uid) {

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { ExerciseIdSchema } from '../../../src/domain/exercises/exercise';
 import type { App, ServerContext } from '../context';
 import { UNKNOWN_EXERCISE_MESSAGE } from '../exercises/catalogue';
-import { ApiError } from '../http/ApiError';
+import { HttpError } from '../http/HttpError';
 import { NO_CONTENT_RESPONSE } from '../http/schemas';
 import { addStar, removeStar } from './queries';
 
@@ -20,7 +20,7 @@ export function registerStarRoutes(app: App, { database, catalogue }: ServerCont
     },
     handler: async ({ viewer, params }, reply) => {
       if (!catalogue.exercisesById.has(params.exerciseId)) {
-        throw new ApiError('notFound', UNKNOWN_EXERCISE_MESSAGE);
+        throw new HttpError('notFound', UNKNOWN_EXERCISE_MESSAGE);
       }
       await addStar(database, viewer.uid, params.exerciseId);
       reply.code(204);

@@ -8,7 +8,7 @@ import * as v from 'valibot';
 import { UuidSchema } from '../../../src/domain/scalars';
 import type { Workout } from '../../../src/domain/workouts/workout';
 import type { App, ServerContext } from '../context';
-import { createUnknownPathError } from '../http/ApiError';
+import { createUnknownPathError } from '../http/HttpError';
 import { IMMUTABLE_CACHE_CONTROL } from '../http/caching';
 import { findWorkout } from '../workouts/queries';
 import { addLinkPreview } from './linkPreview';

@@ -5,7 +5,7 @@ import { getWorkoutPermissions } from '../../../src/domain/workouts/permissions'
 import type { Workout } from '../../../src/domain/workouts/workout';
 import { type Database, defineQuery } from '../db/database';
 import { workouts } from '../db/schema';
-import { ApiError, createWorkoutRemovedError } from '../http/ApiError';
+import { HttpError, createWorkoutRemovedError } from '../http/HttpError';
 import { workoutFields } from './workoutFields';
 
 const selectWorkout = defineQuery((database) =>
@@ -31,6 +31,6 @@ export async function getExistingWorkout(database: Database, id: string): Promis
 
 export function assertCanEdit(workout: Workout, viewer: User): void {
   if (!getWorkoutPermissions(workout, viewer).canEdit) {
-    throw new ApiError('forbidden', 'Only its owner can change this workout');
+    throw new HttpError('forbidden', 'Only its owner can change this workout');
   }
 }

@@ -15,7 +15,7 @@ import type {
 import { runWithMemberLock } from '../accounts/memberLock';
 import { type Database, getOnlyRow } from '../db/database';
 import { deletedWorkouts, workouts } from '../db/schema';
-import { ApiError, createWorkoutRemovedError } from '../http/ApiError';
+import { HttpError, createWorkoutRemovedError } from '../http/HttpError';
 import { SERVER_LIMITS } from '../limits';
 import { assertCanEdit, findWorkout, getExistingWorkout } from './queries';
 import { workoutFields } from './workoutFields';
@@ -34,7 +34,7 @@ async function assertCanCreate(database: Database, ownerUid: string, id: string)
   }
   const ownedCount = await database.$count(workouts, eq(workouts.ownerUid, ownerUid));
   if (ownedCount >= SERVER_LIMITS.maxWorkoutsPerMember) {
-    throw new ApiError(
+    throw new HttpError(
       'limitReached',
       `You have ${formatCount(ownedCount, 'workout')}. Delete one to make room.`,
     );
@@ -83,7 +83,7 @@ export function updateOwnWorkout(
       return current;
     }
     if (input.updatedAt !== current.updatedAt) {
-      throw new ApiError('versionConflict', 'This workout was changed on another device');
+      throw new HttpError('versionConflict', 'This workout was changed on another device');
     }
     const endsFeaturing = !owner.isTrainer && changesFeaturedContent(current, input);
     const changes = {
