@@ -1,0 +1,225 @@
+import { describe, expect, it } from 'vitest';
+
+import { type Changes, getPartitionKey, getWorkoutBucket } from '@/domain/sync/partition';
+import type { Workout } from '@/domain/workouts/workout';
+
+import { setTrainerFlag } from '../../server/src/accounts/queries';
+import { copySession, copyWorkout, saveAllWorkouts } from './support/bulkRows';
+import {
+  buildEdit,
+  buildSessionInput,
+  createMember,
+  fetchWorkout,
+  type Member,
+  postPhoto,
+  postWorkout,
+  runConcurrently,
+  startSharedServer,
+} from './support/fixtures';
+
+const server = await startSharedServer();
+const sql = server.database.$client;
+const trainer = await createMember(server, { isTrainer: true });
+
+/** A device that remembers the versions which it has received. */
+function createDevice(member: Member) {
+  const versions: Record<string, string> = {};
+
+  async function syncOnce(): Promise<Changes> {
+    const changes = await member.fetchBody<Changes>('POST /sync', { versions });
+    for (const { collection, bucket, version } of changes.partitions) {
+      const key = getPartitionKey(collection, bucket);
+      if (version === null) {
+        delete versions[key];
+      } else {
+        versions[key] = version;
+      }
+    }
+    return changes;
+  }
+
+  async function syncFully(): Promise<Changes[]> {
+    const changes = await syncOnce();
+    return changes.hasMore ? [changes, ...(await syncFully())] : [changes];
+  }
+
+  async function syncCollection(collection: string) {
+    return (await syncOnce()).partitions.filter((partition) => partition.collection === collection);
+  }
+
+  return { versions, syncOnce, syncFully, syncCollection };
+}
+
+/** Two synced devices: the owner's of a workout, and that of a fan who saved and received it. */
+async function createScene() {
+  const [owner, fan] = await Promise.all([createMember(server), createMember(server)]);
+  const workout = await postWorkout(owner);
+  await fan.fetchBody(`PUT /saves/${workout.id}`);
+  await owner.fetchBody(`POST /workouts/${workout.id}/shares`, { username: fan.username });
+  const [ownersDevice, fansDevice] = [createDevice(owner), createDevice(fan)];
+  await Promise.all([ownersDevice.syncFully(), fansDevice.syncFully()]);
+  return { owner, fan, workout, id: workout.id, ownersDevice, fansDevice };
+}
+
+describe.each<[string, (owner: Member, workout: Workout) => Promise<unknown>]>([
+  [
+    'an edit',
+    (owner, workout) =>
+      owner.fetchBody(`PUT /workouts/${workout.id}`, buildEdit(workout, { description: 'Edited' })),
+  ],
+  ['a photo', (owner, { id }) => postPhoto(owner, id)],
+  [
+    'featuring',
+    (_, { id }) => trainer.fetchBody(`PUT /workouts/${id}/featured`, { featured: true }),
+  ],
+  ["its owner's appointment as a trainer", ({ uid }) => setTrainerFlag(server.database, uid, true)],
+])('after %s', (_, applyChange) => {
+  it('the owner receives the workout again', async () => {
+    const { owner, workout, id, ownersDevice } = await createScene();
+    await applyChange(owner, workout);
+
+    expect(await ownersDevice.syncCollection('workouts')).toMatchObject([
+      { bucket: getWorkoutBucket(id), records: [await fetchWorkout(owner, id)] },
+    ]);
+  });
+
+  it.each(['saves', 'shares'])('another member receives it again in %s', async (collection) => {
+    const { owner, fan, workout, id, fansDevice } = await createScene();
+    await applyChange(owner, workout);
+
+    expect(await fansDevice.syncCollection(collection)).toMatchObject([
+      { records: [{ workout: await fetchWorkout(fan, id) }] },
+    ]);
+  });
+});
+
+describe("another member's save", () => {
+  it('causes no download for a member who saved or received the workout', async () => {
+    const { id, fansDevice } = await createScene();
+    await trainer.fetchBody(`PUT /saves/${id}`);
+
+    expect((await fansDevice.syncOnce()).partitions).toEqual([]);
+  });
+
+  it.each(['workouts', 'featured'])('updates the count in %s', async (collection) => {
+    const { id, ownersDevice } = await createScene();
+    await trainer.fetchBody(`PUT /workouts/${id}/featured`, { featured: true });
+    await ownersDevice.syncFully();
+    await trainer.fetchBody(`PUT /saves/${id}`);
+
+    const [partition] = await ownersDevice.syncCollection(collection);
+
+    expect(partition?.records).toContainEqual(expect.objectContaining({ id, saveCount: 2 }));
+  });
+});
+
+it('sends a save without its workout once the owner turns private', async () => {
+  const { owner, fansDevice } = await createScene();
+  await owner.fetchBody('PATCH /me', { isPublic: false });
+
+  expect(await fansDevice.syncCollection('saves')).toMatchObject([
+    { records: [{ workout: null }] },
+  ]);
+});
+
+it('sends an emptied partition once, with a null version', async () => {
+  const { owner, id, ownersDevice } = await createScene();
+  await owner.fetchBody(`DELETE /workouts/${id}`);
+
+  expect((await ownersDevice.syncOnce()).partitions).toEqual([
+    { collection: 'workouts', bucket: getWorkoutBucket(id), version: null, records: [] },
+  ]);
+  expect((await ownersDevice.syncOnce()).partitions).toEqual([]);
+});
+
+it('sends only the month whose workout was deleted', async () => {
+  const { owner, fan, id, fansDevice } = await createScene();
+  await fan.fetchBody('POST /sessions', buildSessionInput({ workoutId: id, date: '2026-05-31' }));
+  await fan.fetchBody('POST /sessions', buildSessionInput({ date: '2026-06-01' }));
+  await fansDevice.syncFully();
+  await owner.fetchBody(`DELETE /workouts/${id}`);
+
+  expect(await fansDevice.syncCollection('sessions')).toMatchObject([
+    { bucket: '2026-05', records: [{ isWorkoutDeleted: true }] },
+  ]);
+});
+
+it('sends the stars that remain after repeated stars and unstars', async () => {
+  const { fan, fansDevice } = await createScene();
+  for (const route of ['PUT /stars/plank', 'PUT /stars/push-up', 'DELETE /stars/plank']) {
+    await runConcurrently(3, () => fan.fetchBody(route));
+  }
+
+  expect(await fansDevice.syncCollection('stars')).toMatchObject([
+    { bucket: 'all', records: [{ exerciseId: 'push-up' }] },
+  ]);
+});
+
+it('sends blocked members', async () => {
+  const { owner, fan, fansDevice } = await createScene();
+  await fan.fetchBody(`PUT /blocks/${owner.usernameLower}`);
+
+  expect(await fansDevice.syncCollection('blocks')).toMatchObject([
+    { records: [{ username: owner.username }] },
+  ]);
+});
+
+it("sends a new member nothing of others' data but featured workouts", async () => {
+  const { fan } = await createScene();
+  await fan.fetchBody('PUT /stars/plank');
+  await fan.fetchBody('POST /sessions', buildSessionInput());
+  const { partitions } = await createDevice(await createMember(server)).syncOnce();
+
+  expect(partitions.filter((partition) => partition.collection !== 'featured')).toEqual([]);
+});
+
+it('ignores unknown collections', async () => {
+  const { fansDevice } = await createScene();
+  Object.assign(fansDevice.versions, { 'programmes/all': 'abc', 'constructor/all': 'abc' });
+
+  expect(await fansDevice.syncOnce()).toMatchObject({ partitions: [], hasMore: false });
+});
+
+describe('with 500 saves and 2,500 sessions', async () => {
+  const [author, veteran] = await Promise.all([createMember(server), createMember(server)]);
+  await copyWorkout(sql, (await postWorkout(author)).id, 499);
+  await saveAllWorkouts(sql, author.uid, veteran.uid);
+  const session = buildSessionInput();
+  await veteran.fetchBody('POST /sessions', session);
+  await copySession(sql, session.id, 2499);
+
+  it('sends every record once, over several bounded responses', async () => {
+    const recordCounts = (await createDevice(veteran).syncFully()).map(({ partitions }) =>
+      partitions.reduce(
+        (count, { collection, records }) =>
+          count + (collection === 'featured' ? 0 : records.length),
+        0,
+      ),
+    );
+
+    expect(recordCounts.reduce((sum, count) => sum + count)).toBe(3000);
+    expect(Math.max(...recordCounts)).toBeLessThan(600);
+  });
+
+  it('sends the session months last, newest first', async () => {
+    const partitions = (await createDevice(veteran).syncFully()).flatMap(
+      (changes) => changes.partitions,
+    );
+    const months = partitions
+      .filter(({ collection }) => collection === 'sessions')
+      .map(({ bucket }) => bucket);
+
+    expect(partitions.slice(-months.length).map(({ bucket }) => bucket)).toEqual(
+      [...months].sort().reverse(),
+    );
+  });
+
+  it('moves under 10 kB when nothing is new', async () => {
+    const device = createDevice(veteran);
+    await device.syncFully();
+    const changes = await device.syncOnce();
+
+    expect(changes.partitions).toEqual([]);
+    expect(JSON.stringify([device.versions, changes]).length).toBeLessThan(8000);
+  });
+});
