@@ -1,7 +1,8 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { type SerializedError, weakMapMemoize } from '@reduxjs/toolkit';
 import { type BaseQueryApi, createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
 import type { DiscoverQuery } from '@/api/endpoints';
+import { UNAVAILABLE_FAILURE } from '@/api/RequestError';
 import type { DiscoverPage, MemberProfile, Page, ReportedWorkout } from '@/domain/responses';
 import type { ReportReason } from '@/domain/workouts/report';
 import type { Workout } from '@/domain/workouts/workout';
@@ -11,6 +12,7 @@ import { type ApiCall, callApi } from './core/callApi';
 import { syncAccount } from './core/scheduler';
 import { createAccountThunk } from './core/tasks';
 import type { AccountScope } from './core/types';
+import { flushLane } from './outbox/flushLane';
 import type { ActionFailure, Outcome } from './outcome';
 
 type Cursor = string | null;
@@ -18,8 +20,11 @@ type Cursor = string | null;
 /** One page of a member's workouts, with the profile's own fields. */
 export type ProfilePage = Omit<MemberProfile, 'workouts'> & Page<Workout>;
 
-/** Every query provides this tag, so invalidating it refetches whatever is on screen. */
+/** Invalidating this tag refetches whatever is on screen. */
 export const REMOTE_TAGS = ['Remote' as const];
+
+/** An invalidation refetches every cached page in turn, so a longer Discover list opts out of it. */
+const MAX_INVALIDATED_PAGE_COUNT = 3;
 
 const PAGED_QUERY_OPTIONS = {
   providesTags: REMOTE_TAGS,
@@ -68,6 +73,8 @@ export const remoteApi = createApi({
   endpoints: (build) => ({
     discover: build.infiniteQuery<DiscoverPage, Omit<DiscoverQuery, 'cursor'>, Cursor>({
       ...PAGED_QUERY_OPTIONS,
+      providesTags: (data) =>
+        data && data.pages.length <= MAX_INVALIDATED_PAGE_COUNT ? REMOTE_TAGS : [],
       queryFn: ({ queryArg, pageParam }, context) =>
         fetchWorkoutPage(context, (api) =>
           api.listDiscover({ ...queryArg, cursor: pageParam ?? undefined }),
@@ -112,8 +119,11 @@ export const remoteApi = createApi({
 
     setFeatured: build.mutation<null, { workoutId: string; featured: boolean }>({
       invalidatesTags: REMOTE_TAGS,
-      queryFn: ({ workoutId, featured }, context) =>
-        runMutationAndSync(context, (api) => api.setFeatured(workoutId, featured)),
+      queryFn: async ({ workoutId, featured }, context) => {
+        // The write that creates or publishes the workout may still be queued.
+        await runTask(context, (scope) => flushLane(scope, 'records'));
+        return runMutationAndSync(context, (api) => api.setFeatured(workoutId, featured));
+      },
     }),
     setHiddenReason: build.mutation<null, { workoutId: string; reason: ReportReason | null }>({
       invalidatesTags: REMOTE_TAGS,
@@ -156,6 +166,18 @@ export const {
   useReportWorkoutMutation,
   useSendWorkoutMutation,
 } = remoteApi;
+
+export type RemoteError = ActionFailure | SerializedError;
+
+/** RTK Query reports its own errors, such as an abort, with a `name`; a failure has none. */
+export function toActionFailure(error: RemoteError): ActionFailure {
+  return 'name' in error ? UNAVAILABLE_FAILURE : (error as ActionFailure);
+}
+
+/** Converts the result of a query or mutation to what a thunk resolves to. */
+export function toOutcome({ error }: { error?: RemoteError }): Outcome {
+  return error ? { ok: false, failure: toActionFailure(error) } : { ok: true, value: undefined };
+}
 
 /**
  * Returns the items of an infinite query's `data`, memoised. A workout whose save count moved it

@@ -3,7 +3,7 @@ import { NAME_TAKEN_MESSAGE } from '@/domain/errors';
 import { toNameKey } from '@/domain/text';
 import { isSameContent } from '@/domain/workouts/content';
 import { completeEquipmentTag } from '@/domain/workouts/deriveTags';
-import { type WorkoutContent, WorkoutContentSchema } from '@/domain/workouts/workout';
+import { type Workout, type WorkoutContent, WorkoutContentSchema } from '@/domain/workouts/workout';
 
 import { selectSyncedWorkout } from './cache/selectors';
 import { selectExercisesById } from './catalogue';
@@ -108,6 +108,18 @@ export function updateWorkout({ workoutId: recordId, photo, ...edit }: WorkoutEd
       writes.push({ kind: 'deletePhoto', recordId });
     }
     return enqueueWorkoutWrites(scope, writes);
+  });
+}
+
+/** Queued. Sets the visibility of each of the member's own `workouts` to public. */
+export function publishWorkouts(workouts: Workout[]) {
+  return createAccountThunk((scope) => {
+    const writes = workouts.map((workout): Write => {
+      const original = parseInput(WorkoutContentSchema, workout);
+      const content = parseContent(scope, { ...original, visibility: 'public' });
+      return { kind: 'updateWorkout', recordId: workout.id, content, ancestors: [original] };
+    });
+    return enqueueWrites(scope, ...writes);
   });
 }
 

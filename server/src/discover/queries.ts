@@ -1,6 +1,7 @@
 import { and, eq, gte, type SQL, sql } from 'drizzle-orm';
 
 import type { DiscoverPage, Page } from '../../../src/domain/responses';
+import { MIN_CANDIDATE_SAVE_COUNT } from '../../../src/domain/workouts/popularity';
 import type { Workout } from '../../../src/domain/workouts/workout';
 import { type Database, defineQuery } from '../db/database';
 import { workouts } from '../db/schema';
@@ -8,8 +9,6 @@ import { defineKeyset, FIRST_CURSOR, PAGE_ROW_LIMIT, toPage } from '../http/pagi
 import { isListedForViewer } from '../workouts/visibility';
 import { workoutFields } from '../workouts/workoutFields';
 import { buildFilterCondition, type DiscoverParameters } from './filters';
-
-const MIN_CANDIDATE_SAVE_COUNT = 25;
 
 /** Most saved first, and newest first among equals. */
 export const RANK_KEYSET = defineKeyset({

@@ -12,7 +12,7 @@ export function isEffectivelyPublic(
 
 /** Anyone who holds a workout's id may view and start it; these are the remaining actions. */
 export function getWorkoutPermissions(
-  workout: Pick<Workout, 'ownerUid' | 'isPublic'>,
+  workout: Pick<Workout, 'ownerUid' | 'isPublic' | 'hiddenReason'>,
   viewer: Viewer,
 ) {
   const isOwner = workout.ownerUid === viewer.uid;
@@ -23,5 +23,6 @@ export function getWorkoutPermissions(
     canSend: isOwner || workout.isPublic,
     canReport: !isOwner,
     canFeature: viewer.isTrainer && workout.isPublic,
+    canPublishAndFeature: viewer.isTrainer && isOwner && !workout.isPublic && !workout.hiddenReason,
   };
 }
