@@ -14,7 +14,7 @@ export function AuthorLink({
   workout: Pick<Workout, 'ownerUsername' | 'ownerIsTrainer'>;
 }) {
   return (
-    <Touchable onPress={() => router.push(`/u/${workout.ownerUsername}`)} style={styles.link}>
+    <Touchable onPress={() => router.navigate(`/u/${workout.ownerUsername}`)} style={styles.link}>
       <Text variant="bodyStrong" color="accentText">
         @{workout.ownerUsername}
       </Text>

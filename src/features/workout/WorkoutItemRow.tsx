@@ -22,7 +22,7 @@ export function WorkoutItemRow({ item, trailing, children }: WorkoutItemRowProps
       title={getExerciseName(item.exerciseId, exercisesById)}
       leading={exercise && <ExerciseThumbnail muscleGroup={exercise.muscleGroups[0]} />}
       trailing={trailing}
-      onPress={() => router.push(`/exercise/${item.exerciseId}`)}
+      onPress={() => router.navigate(`/exercise/${item.exerciseId}`)}
     >
       <Text variant="detail" color="textSecondary">
         <Text variant="detailStrong" color="accentText">

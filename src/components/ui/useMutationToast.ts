@@ -1,0 +1,12 @@
+import { type RemoteError, toActionFailure } from '@/state/remoteApi';
+
+import { useToast } from './ToastProvider';
+
+/** Returns a function that shows a mutation's failure, or else `successMessage`, as a toast. */
+export function useMutationToast() {
+  const showToast = useToast();
+
+  return function showMutationToast({ error }: { error?: RemoteError }, successMessage: string) {
+    showToast({ message: error ? toActionFailure(error).message : successMessage });
+  };
+}

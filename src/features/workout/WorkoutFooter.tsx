@@ -1,0 +1,43 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import type { User } from '@/domain/accounts/account';
+import { getWorkoutPermissions } from '@/domain/workouts/permissions';
+import type { Workout } from '@/domain/workouts/workout';
+import { useOpenBuilder } from '@/features/builder/useOpenBuilder';
+import { useStartWorkout } from '@/features/training/useStartWorkout';
+
+import { useSaveToggle } from './useSaveToggle';
+
+export function WorkoutFooter({ workout, viewer }: { workout: Workout; viewer: User }) {
+  const { canEdit, canSave } = getWorkoutPermissions(workout, viewer);
+  const { isSaved, toggleSave } = useSaveToggle(workout);
+  const { openEditor } = useOpenBuilder();
+  const startWorkout = useStartWorkout();
+
+  return (
+    <ButtonRow>
+      {canEdit && (
+        <Button
+          label="Edit"
+          icon={Pencil}
+          variant="secondary"
+          onPress={() => openEditor(workout)}
+        />
+      )}
+      {canSave && (
+        <Button
+          label={isSaved ? 'Unsave' : 'Save'}
+          icon={isSaved ? BookmarkCheck : Bookmark}
+          variant="secondary"
+          onPress={toggleSave}
+        />
+      )}
+      <Button label="Start" icon={Play} onPress={() => startWorkout(workout)} />
+    </ButtonRow>
+  );
+}
