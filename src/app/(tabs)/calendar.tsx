@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function CalendarTab() {
-  return <Screen title="Calendar">{null}</Screen>;
-}
+export { CalendarScreen as default } from '@/features/calendar/CalendarScreen';

@@ -1,3 +1,4 @@
+import { formatMinutes } from '../labels';
 import { countDaysBetween, type Week } from './localDate';
 
 function formatDateParts(date: string, parts: Intl.DateTimeFormatOptions): string {
@@ -35,4 +36,11 @@ export function formatDaysAgo(date: string, today: string): string {
     return 'yesterday';
   }
   return dayCount < 14 ? `${dayCount}d ago` : `${Math.floor(dayCount / 7)}w ago`;
+}
+
+/** Returns "42 min" or "1 h 5 min", and never less than a minute. */
+export function formatElapsedTime(elapsedMs: number): string {
+  const minutes = Math.max(1, Math.round(elapsedMs / 60_000));
+  const hours = Math.floor(minutes / 60);
+  return hours === 0 ? formatMinutes(minutes) : `${hours} h ${formatMinutes(minutes % 60)}`;
 }

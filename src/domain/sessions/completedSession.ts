@@ -9,7 +9,7 @@ export const MAX_LOGGED_REPS = 999;
 const MAX_SET_COUNT = WORKOUT_LIMITS.maxItems * WORKOUT_LIMITS.maxSets;
 const DATE_MESSAGE = 'Expected a calendar date as YYYY-MM-DD between 1970 and 2199';
 
-function isCalendarDate(date: string): boolean {
+export function isCalendarDate(date: string): boolean {
   // An impossible day such as 02-30 is either invalid or rolls over, and fails the round trip.
   const isoTimestamp = `${date}T00:00:00.000Z`;
   return date >= '1970' && date < '2200' && new Date(isoTimestamp).toJSON() === isoTimestamp;

@@ -4,6 +4,7 @@ import { getLocalDate } from '../calendar/localDate';
 import { ExerciseIdSchema } from '../exercises/exercise';
 import { UuidSchema } from '../scalars';
 import { MAX_LOGGED_REPS } from '../sessions/completedSession';
+import { formatCount } from '../text';
 import type { Workout } from '../workouts/workout';
 
 const ActiveSetSchema = v.object({ reps: v.number(), done: v.boolean() });
@@ -51,6 +52,12 @@ export function createActiveSession(
 export function countSets(rows: readonly ActiveRow[]): { doneCount: number; totalCount: number } {
   const sets = rows.flatMap((row) => row.sets);
   return { doneCount: sets.filter((set) => set.done).length, totalCount: sets.length };
+}
+
+/** Returns "3 of 12 sets". */
+export function formatSetProgress(rows: readonly ActiveRow[]): string {
+  const { doneCount, totalCount } = countSets(rows);
+  return `${doneCount} of ${formatCount(totalCount, 'set')}`;
 }
 
 /** Returns the first row with a set left, from `rowIndex` on and then from the start, or null. */

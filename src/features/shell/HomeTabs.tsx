@@ -4,11 +4,12 @@ import { HOME_TABS } from '@/components/navigation/homeTabs';
 import { PillTabBar } from '@/components/navigation/PillTabBar';
 import { TabTitleStatusContext } from '@/components/ui/TitleBar';
 import { SyncStatusMark } from '@/features/sync/SyncStatusMark';
+import { ResumeSessionBar } from '@/features/training/ResumeSessionBar';
 
 const SYNC_STATUS_MARK = <SyncStatusMark />;
 
 function renderTabBar(props: BottomTabBarProps) {
-  return <PillTabBar {...props} />;
+  return <PillTabBar {...props} accessory={<ResumeSessionBar />} />;
 }
 
 export function HomeTabs() {

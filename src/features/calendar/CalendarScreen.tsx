@@ -1,0 +1,83 @@
+import { useLocalSearchParams } from 'expo-router';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { useRunAction } from '@/components/ui/useRunAction';
+import { isCalendarDate } from '@/domain/sessions/completedSession';
+import { getMonthBucket } from '@/domain/sync/partition';
+import { refreshAccount } from '@/state/sync';
+
+import { DaySessions } from './DaySessions';
+import { MonthGrid } from './MonthGrid';
+import { useMonthSessions } from './useMonthSessions';
+import { useToday } from './useToday';
+import { WeekSummary } from './WeekSummary';
+
+/** `date` is absent until a day of `month` is picked. */
+type Selection = { month: string; date?: string };
+
+function createSelection(date: string): Selection {
+  return { month: getMonthBucket(date), date };
+}
+
+function Calendar({ initialSelection }: { initialSelection: Selection | null }) {
+  const runAction = useRunAction();
+  const today = useToday();
+  // Null follows today.
+  const [selection, setSelection] = useState(initialSelection);
+  const { month, date } = selection ?? createSelection(today);
+  const { sessions, status } = useMonthSessions(month);
+  const selectedDate = date ?? sessions.at(-1)?.date ?? `${month}-01`;
+
+  function showMonth(nextMonth: string) {
+    setSelection(nextMonth === getMonthBucket(today) ? null : { month: nextMonth });
+  }
+
+  return (
+    <Screen
+      title="Calendar"
+      titleActions={
+        selectedDate !== today && (
+          <Button variant="plain" label="Today" onPress={() => setSelection(null)} />
+        )
+      }
+    >
+      <ScreenScrollView>
+        <MonthGrid
+          month={month}
+          today={today}
+          selectedDate={selectedDate}
+          sessions={sessions}
+          onChangeMonth={showMonth}
+          onSelectDate={(nextDate) => setSelection(createSelection(nextDate))}
+        />
+        {status === 'unavailable' && (
+          <Notice
+            tone="warning"
+            icon={WifiOff}
+            message="You're offline, and this month isn't on this device. Reconnect to see it."
+            action={{ label: 'Retry', onPress: () => runAction(refreshAccount()) }}
+          />
+        )}
+        <DaySessions
+          date={selectedDate}
+          today={today}
+          sessions={sessions.filter((session) => session.date === selectedDate)}
+          status={status}
+        />
+        {status !== 'unavailable' && <WeekSummary date={selectedDate} />}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+/** Finish passes `date` and `sessionId`. Each new session resets the month and the scroll offset. */
+export function CalendarScreen() {
+  const { date = '', sessionId } = useLocalSearchParams<{ date?: string; sessionId?: string }>();
+  const initialSelection = isCalendarDate(date) ? createSelection(date) : null;
+  return <Calendar key={sessionId} initialSelection={initialSelection} />;
+}

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RowGroup } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { ExerciseThumbnail } from '@/components/workout/ExerciseThumbnail';
+import { getExerciseName } from '@/domain/exercises/exercise';
+import { formatMuscleGroups } from '@/domain/labels';
+import type { ActiveRow } from '@/domain/training/activeSession';
+import { selectExercisesById } from '@/state/catalogue';
+import { useAppSelector } from '@/state/hooks';
+import { SPACE } from '@/theme/tokens';
+
+import { ExerciseInstructions } from './ExerciseInstructions';
+import { SetRow } from './SetRow';
+
+export function CurrentExercise({ row }: { row: ActiveRow }) {
+  const exercisesById = useAppSelector(selectExercisesById);
+  const exercise = exercisesById.get(row.exerciseId);
+  const exerciseName = getExerciseName(row.exerciseId, exercisesById);
+  useAnnouncement(exerciseName);
+
+  return (
+    <>
+      <View style={styles.exercise}>
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Text variant="title" headingLevel={2}>
+              {exerciseName}
+            </Text>
+            {exercise && (
+              <Text variant="detail" color="textSecondary">
+                {formatMuscleGroups(exercise.muscleGroups)}
+              </Text>
+            )}
+          </View>
+          {exercise && <ExerciseThumbnail muscleGroup={exercise.muscleGroups[0]} />}
+        </View>
+        <RowGroup>
+          {row.sets.map(({ reps, done }, setIndex) => (
+            <SetRow
+              key={setIndex}
+              setIndex={setIndex}
+              reps={reps}
+              isDone={done}
+              exercise={exercise}
+            />
+          ))}
+        </RowGroup>
+      </View>
+      {exercise && <ExerciseInstructions exercise={exercise} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  exercise: { gap: SPACE.lg },
+  header: { alignItems: 'center', flexDirection: 'row', gap: SPACE.md },
+  titles: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,84 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import {
+  type ActiveRow,
+  type ActiveSession,
+  findUnfinishedRowIndex,
+} from '@/domain/training/activeSession';
+import { SPACE } from '@/theme/tokens';
+
+import { RestCountdown } from './RestCountdown';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
+import { useSessionEdits } from './useSessionEdits';
+
+type SessionControlsProps = { session: ActiveSession; row: ActiveRow; onFinish: () => void };
+
+/** Ticks the next set, so that a whole workout is logged without moving the thumb. */
+function NextStepButton({ session, row, onFinish }: SessionControlsProps) {
+  const { tickSet, moveToRow } = useSessionEdits();
+  // This button appears where Start was, so a double tap on Start would tick a set.
+  const { guardStyle, blockTouches } = useDoubleTapGuard({ isInitiallyBlocked: true });
+
+  function getNextStep() {
+    const setIndex = row.sets.findIndex((set) => !set.done);
+    if (setIndex >= 0) {
+      return { label: `Tick set ${setIndex + 1}`, icon: Check, run: () => tickSet(setIndex) };
+    }
+    const rowIndex = findUnfinishedRowIndex(session);
+    return rowIndex === null
+      ? { label: 'Finish', run: onFinish }
+      : { label: 'Continue', run: () => moveToRow(rowIndex) };
+  }
+  const { label, icon, run } = getNextStep();
+
+  function handlePress() {
+    blockTouches();
+    run();
+  }
+
+  return (
+    <Button label={label} icon={icon} onPress={handlePress} style={[styles.button, guardStyle]} />
+  );
+}
+
+export function SessionControls({ session, row, onFinish }: SessionControlsProps) {
+  const { moveToRow } = useSessionEdits();
+  const { rows, rowIndex, restStartedAt } = session;
+  const hasSetsLeft = findUnfinishedRowIndex(session) !== null;
+
+  return (
+    <>
+      <RestCountdown
+        restStartedAt={restStartedAt}
+        idleMessage={hasSetsLeft ? 'Ready when you are' : 'All sets done. Nice work!'}
+      />
+      <View style={styles.buttons}>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous exercise"
+          variant="surface"
+          disabled={rowIndex === 0}
+          onPress={() => moveToRow(rowIndex - 1)}
+        />
+        <NextStepButton session={session} row={row} onFinish={onFinish} />
+        <IconButton
+          icon={ChevronRight}
+          label="Next exercise"
+          variant="surface"
+          disabled={rowIndex === rows.length - 1}
+          onPress={() => moveToRow(rowIndex + 1)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { alignItems: 'center', flexDirection: 'row', gap: SPACE.sm },
+  button: { flex: 1, minHeight: 64 },
+});

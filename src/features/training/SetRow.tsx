@@ -1,0 +1,77 @@
+import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Exercise } from '@/domain/exercises/exercise';
+import { createStylesHook } from '@/theme/createStylesHook';
+import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
+
+import { SetRepsStepper } from './SetRepsStepper';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
+import { useSessionEdits } from './useSessionEdits';
+
+type SetRowProps = { setIndex: number; reps: number; isDone: boolean; exercise?: Exercise };
+
+export const SetRow = memo(function SetRow({ setIndex, reps, isDone, exercise }: SetRowProps) {
+  const styles = useStyles();
+  const { tickSet, untickSet } = useSessionEdits();
+  const { guardStyle, blockTouches } = useDoubleTapGuard();
+  const isHold = exercise?.isHold ?? false;
+
+  function toggleSet() {
+    blockTouches();
+    if (isDone) {
+      untickSet(setIndex);
+    } else {
+      tickSet(setIndex);
+    }
+  }
+
+  return (
+    <View style={[styles.row, isDone && styles.doneRow]}>
+      <View style={styles.labels}>
+        <Text variant="bodyStrong">Set {setIndex + 1}</Text>
+        <Text variant="caption" color="textSecondary">
+          {isHold ? 'Seconds' : 'Reps'}
+          {exercise?.isPerSide && ' each side'}
+        </Text>
+      </View>
+      <SetRepsStepper setIndex={setIndex} reps={reps} isHold={isHold} />
+      <Touchable
+        role="checkbox"
+        aria-checked={isDone}
+        aria-label={`Set ${setIndex + 1}`}
+        onPress={toggleSet}
+        style={[styles.checkbox, isDone && styles.checked, guardStyle]}
+      >
+        <Icon icon={Check} size={26} color={isDone ? 'onAccent' : 'track'} />
+      </Touchable>
+    </View>
+  );
+});
+
+const useStyles = createStylesHook((palette) => ({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACE.sm,
+    padding: SPACE.sm,
+    paddingLeft: SPACE.lg,
+  },
+  doneRow: { backgroundColor: palette.accentSoft },
+  labels: { flex: 1 },
+  checkbox: {
+    alignItems: 'center',
+    borderColor: palette.outline,
+    borderCurve: 'continuous',
+    borderRadius: RADIUS.input,
+    borderWidth: 1.5,
+    height: SIZE.control,
+    justifyContent: 'center',
+    width: SIZE.row,
+  },
+  checked: { backgroundColor: palette.accent, borderColor: palette.accent },
+}));
