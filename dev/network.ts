@@ -4,9 +4,13 @@ import { networkInterfaces } from 'node:os';
 
 export function findLanAddress(): string {
   const interfaces = Object.values(networkInterfaces()).flatMap((addresses) => addresses ?? []);
-  const address = process.env.LAN_ADDRESS ?? interfaces.find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
+  const address =
+    process.env.LAN_ADDRESS ??
+    interfaces.find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
   if (!address) {
-    throw new Error('This machine has no network address for --lan. Join a network, or set LAN_ADDRESS.');
+    throw new Error(
+      'This machine has no network address for --lan. Join a network, or set LAN_ADDRESS.',
+    );
   }
   return address;
 }

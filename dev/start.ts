@@ -12,20 +12,33 @@ const DATABASE_NAME = 'setfolk_dev';
 const DEFAULT_APP_PORT = '8081';
 
 function printSummary(addressLines: string[]): void {
-  const loginLines = Object.values(TEST_LOGINS).map(({ label, email }) => `  ${label.padEnd(16)}${email}`);
-  const lines = ['', ...addressLines, '', `Test logins, all with the password ${TEST_PASSWORD}`, ...loginLines, ''];
+  const loginLines = Object.values(TEST_LOGINS).map(
+    ({ label, email }) => `  ${label.padEnd(16)}${email}`,
+  );
+  const lines = [
+    '',
+    ...addressLines,
+    '',
+    `Test logins, all with the password ${TEST_PASSWORD}`,
+    ...loginLines,
+    '',
+  ];
   console.log(lines.join('\n'));
 }
 
 function spawnBundler(options: { isLan: boolean; host: string; appPort: string; apiPort: string }) {
-  const hasDisplay = process.platform !== 'linux' || Boolean(process.env.DISPLAY ?? process.env.WAYLAND_DISPLAY);
-  return spawnExpo(['start', 'dev', '--go', '--port', options.appPort, options.isLan ? '--lan' : '--localhost'], {
-    EXPO_PUBLIC_API_PORT: options.apiPort,
-    EXPO_NO_TYPESCRIPT_SETUP: '1',
-    REACT_NATIVE_PACKAGER_HOSTNAME: options.host,
-    // Without a display, Expo must not try to launch its desktop debugger.
-    ...(!hasDisplay && { EXPO_UNSTABLE_HEADLESS: '1' }),
-  });
+  const hasDisplay =
+    process.platform !== 'linux' || Boolean(process.env.DISPLAY ?? process.env.WAYLAND_DISPLAY);
+  return spawnExpo(
+    ['start', 'dev', '--go', '--port', options.appPort, options.isLan ? '--lan' : '--localhost'],
+    {
+      EXPO_PUBLIC_API_PORT: options.apiPort,
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      REACT_NATIVE_PACKAGER_HOSTNAME: options.host,
+      // Without a display, Expo must not try to launch its desktop debugger.
+      ...(!hasDisplay && { EXPO_UNSTABLE_HEADLESS: '1' }),
+    },
+  );
 }
 
 async function runDevelopment(): Promise<void> {
@@ -49,7 +62,9 @@ async function runDevelopment(): Promise<void> {
     printSummary([
       `App    ${appUrl}`,
       `API    http://${host}:${apiPort}`,
-      ...(isLan ? [`Phone  exp://${host}:${appPort} in Expo Go, or the app's address in a browser`] : []),
+      ...(isLan
+        ? [`Phone  exp://${host}:${appPort} in Expo Go, or the app's address in a browser`]
+        : []),
     ]);
 
     const bundler = spawnBundler({ isLan, host, appPort, apiPort });

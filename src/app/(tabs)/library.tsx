@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function LibraryTab() {
-  return <Screen title="Library">{null}</Screen>;
-}
+export { LibraryScreen as default } from '@/features/library/LibraryScreen';

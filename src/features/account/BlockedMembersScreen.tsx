@@ -2,14 +2,13 @@ import Ban from 'lucide-react-native/icons/ban';
 
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
-import { FieldError } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
+import { useBlockToggle } from '@/features/profile/useBlockToggle';
 import { useAppSelector } from '@/state/hooks';
-import { useSetBlockedMutation } from '@/state/remoteApi';
 import { selectBlockedMembers } from '@/state/shares';
 
 const EXPLANATION = "You don't see a blocked member's workouts, and they can't send you any.";
@@ -37,7 +36,7 @@ export function BlockedMembersScreen() {
 }
 
 function BlockedMemberRow({ username }: { username: string }) {
-  const [setBlocked, { isLoading, error }] = useSetBlockedMutation();
+  const { toggleBlock } = useBlockToggle(username);
   return (
     <Row
       title={`@${username}`}
@@ -46,12 +45,9 @@ function BlockedMemberRow({ username }: { username: string }) {
           variant="plain"
           label="Unblock"
           accessibilityLabel={`Unblock @${username}`}
-          isLoading={isLoading}
-          onPress={() => setBlocked({ username, isBlocked: false })}
+          onPress={toggleBlock}
         />
       }
-    >
-      {error?.message !== undefined && <FieldError message={error.message} />}
-    </Row>
+    />
   );
 }

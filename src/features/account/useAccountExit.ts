@@ -9,7 +9,7 @@ import { useAppSelector } from '@/state/hooks';
 import { selectPendingCount } from '@/state/pendingWrites';
 
 export function useAccountExit() {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const runAction = useRunAction();
   const pendingCount = useAppSelector(selectPendingCount);
   const [isDeleting, setIsDeleting] = useState(false);
@@ -25,7 +25,7 @@ export function useAccountExit() {
   async function requestSignOut() {
     const isConfirmed =
       pendingCount === 0 ||
-      (await confirm({
+      (await requestConfirmation({
         title: `${formatCount(pendingCount, 'change')} not synced yet`,
         message: 'Unsynced work stays only on this device, and is sent when you next sign in here.',
         confirmLabel: 'Sign out anyway',
@@ -37,7 +37,7 @@ export function useAccountExit() {
   }
 
   async function requestDeletion() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: 'Delete your account?',
       message:
         "This deletes your workouts, photos, saves and training history for good. It can't be undone.",

@@ -24,11 +24,11 @@ const RESOLUTION_BUTTONS = {
 } as const;
 
 export function RefusedWriteCard({ write }: { write: RefusedWrite }) {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const runAction = useRunAction();
 
   async function discardWrite() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: 'Discard this change?',
       message: "It exists only on this device, so it can't be brought back.",
       confirmLabel: 'Discard change',

@@ -1,0 +1,51 @@
+import { useMemo } from 'react';
+
+import { RowGroupItem } from '@/components/ui/Card';
+import { ScreenList } from '@/components/ui/ScreenList';
+import { useAccountRefresh } from '@/components/ui/useAccountRefresh';
+import { matchesExerciseFilters } from '@/domain/filters';
+import { ExerciseRow } from '@/features/exercises/ExerciseRow';
+import { selectExercisesById } from '@/state/catalogue';
+import { useAppSelector } from '@/state/hooks';
+import { selectStarredExerciseIds } from '@/state/stars';
+import { SPACE } from '@/theme/tokens';
+
+import { EmptyLibrary } from './EmptyLibrary';
+import type { LibraryListProps } from './types';
+
+const HEADER_STYLE = { paddingBottom: SPACE.sm };
+
+export function LibraryExerciseList({ filters, header, onClearFilters }: LibraryListProps) {
+  const starredIds = useAppSelector(selectStarredExerciseIds);
+  const exercisesById = useAppSelector(selectExercisesById);
+  const refreshProps = useAccountRefresh();
+  const starredExercises = useMemo(
+    () => [...starredIds].flatMap((exerciseId) => exercisesById.get(exerciseId) ?? []),
+    [exercisesById, starredIds],
+  );
+  const exercises = starredExercises.filter((exercise) =>
+    matchesExerciseFilters(exercise, filters),
+  );
+
+  return (
+    <ScreenList
+      data={exercises}
+      keyExtractor={(exercise) => exercise.id}
+      renderItem={({ item, index }) => (
+        <RowGroupItem isFirst={index === 0} isLast={index === exercises.length - 1}>
+          <ExerciseRow exercise={item} />
+        </RowGroupItem>
+      )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={HEADER_STYLE}
+      ListEmptyComponent={
+        <EmptyLibrary
+          isFilteredOut={starredExercises.length > 0}
+          hint="Tap the star on any exercise to keep it here too."
+          onClearFilters={onClearFilters}
+        />
+      }
+      {...refreshProps}
+    />
+  );
+}
