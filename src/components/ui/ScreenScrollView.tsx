@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 
 import { CONTENT_COLUMN, SPACE } from '@/theme/tokens';
@@ -6,14 +6,22 @@ import { CONTENT_COLUMN, SPACE } from '@/theme/tokens';
 import { ScreenBottomSpacer } from './Screen';
 
 /** A screen's scrolling content: padded, centred, with its children a section apart. */
+export function ScreenScrollContent({ children }: { children: ReactNode }) {
+  return (
+    <>
+      <View style={styles.content}>{children}</View>
+      <ScreenBottomSpacer />
+    </>
+  );
+}
+
 export function ScreenScrollView({
   children,
   ...props
 }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" {...props}>
-      <View style={styles.content}>{children}</View>
-      <ScreenBottomSpacer />
+      <ScreenScrollContent>{children}</ScreenScrollContent>
     </ScrollView>
   );
 }

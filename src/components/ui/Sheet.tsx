@@ -4,7 +4,7 @@ import { createDeferredComponent } from './createDeferredComponent';
 import type { SheetProps } from './sheet/types';
 
 const DeferredSheetPanel = createDeferredComponent(
-  async () => (await import('./sheet/SheetPanel')).SheetPanel,
+  async () => (await import('./gestureComponents')).SheetPanel,
 );
 
 export const preloadSheet = DeferredSheetPanel.preload;

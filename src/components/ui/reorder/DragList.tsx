@@ -1,0 +1,93 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { createContext, type ReactNode, type Ref, useCallback, useImperativeHandle } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { type AnimatedRef, useAnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+
+import { useRequiredContext } from '@/services/useRequiredContext';
+import { SIZE, SPACE } from '@/theme/tokens';
+
+import { Icon } from '../Icon';
+import { ScreenScrollContent } from '../ScreenScrollView';
+import { SwipeCard } from './SwipeCard';
+
+const ScrollableRefContext = createContext<AnimatedRef<Animated.ScrollView> | null>(null);
+
+type DragScrollViewProps = { ref: Ref<Pick<ScrollView, 'scrollTo'>>; children: ReactNode };
+
+export function DragScrollView({ ref, children }: DragScrollViewProps) {
+  const scrollableRef = useAnimatedRef<Animated.ScrollView>();
+  useImperativeHandle(ref, () => ({
+    scrollTo: (options) => scrollableRef.current?.scrollTo(options),
+  }));
+  return (
+    <GestureHandlerRootView>
+      <Animated.ScrollView ref={scrollableRef} keyboardShouldPersistTaps="handled">
+        <ScrollableRefContext value={scrollableRef}>
+          <ScreenScrollContent>{children}</ScreenScrollContent>
+        </ScrollableRefContext>
+      </Animated.ScrollView>
+    </GestureHandlerRootView>
+  );
+}
+
+function DragHandle() {
+  return (
+    <Sortable.Handle>
+      {/* Holds the responder, so that a drag that drifts sideways does not become a swipe. */}
+      <View
+        testID="drag-handle"
+        onStartShouldSetResponder={() => true}
+        onResponderTerminationRequest={() => false}
+        style={styles.handle}
+      >
+        <Icon icon={GripVertical} color="textSecondary" />
+      </View>
+    </Sortable.Handle>
+  );
+}
+
+type DragListProps = {
+  itemKeys: number[];
+  renderItem: (itemKey: number, index: number, dragHandle: ReactNode) => ReactNode;
+  onMove: (itemKey: number, toIndex: number) => void;
+  onRemove: (itemKey: number) => void;
+};
+
+export function DragList({ itemKeys, renderItem, onMove, onRemove }: DragListProps) {
+  const scrollableRef = useRequiredContext(ScrollableRefContext, 'ReorderableScrollView');
+  const renderCard = useCallback<SortableGridRenderItem<number>>(
+    ({ item, index }) => (
+      <SwipeCard onRemove={() => onRemove(item)}>
+        {renderItem(item, index, <DragHandle />)}
+      </SwipeCard>
+    ),
+    [onRemove, renderItem],
+  );
+  return (
+    <Sortable.Grid
+      data={itemKeys}
+      keyExtractor={String}
+      renderItem={renderCard}
+      onDragEnd={({ key, toIndex }) => onMove(Number(key), toIndex)}
+      scrollableRef={scrollableRef}
+      customHandle
+      dragActivationDelay={0}
+      enableActiveItemSnap={false}
+      overDrag="vertical"
+      activeItemScale={1.02}
+      inactiveItemOpacity={1}
+      rowGap={SPACE.sm}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    alignItems: 'center',
+    height: SIZE.row,
+    justifyContent: 'center',
+    width: SIZE.touchTarget,
+  },
+});
