@@ -3,35 +3,43 @@ import * as ImagePicker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 
-import { PHOTO_LIMITS } from '@/domain/workouts/photo';
+import { fitPhotoSize, PHOTO_LIMITS } from '@/domain/workouts/photo';
 
 import { readFileSize } from './readFileSize';
 import type { PhotoPicker, PhotoPickResult, PhotoSource } from './types';
 
 const JPEG_QUALITY = 0.82;
 
-/** Returns the URI of a JPEG copy of `asset`. The manipulator applies the EXIF orientation. */
+/**
+ * Returns the URI of a JPEG copy of `asset`. The picker reports the upright width and height, and
+ * the manipulator applies the EXIF orientation before it resizes.
+ */
 async function convertToJpeg(asset: ImagePicker.ImagePickerAsset): Promise<string> {
-  const { longEdgePixels } = PHOTO_LIMITS;
+  const size = fitPhotoSize(asset);
   const context = ImageManipulator.manipulate(asset.uri);
-  if (Math.max(asset.width, asset.height) > longEdgePixels) {
-    context.resize(
-      asset.width >= asset.height ? { width: longEdgePixels } : { height: longEdgePixels },
-    );
+  if (size.width < asset.width || size.height < asset.height) {
+    // Given one edge, the manipulator keeps the aspect ratio of what it decoded.
+    context.resize(size.width >= size.height ? { width: size.width } : { height: size.height });
+  }
+  if (Platform.OS === 'web') {
+    // A canvas encodes transparent pixels as black. `extent` exists only on the web.
+    context.extent({ ...size, backgroundColor: 'white' });
   }
   const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  context.release();
+  image.release();
   return uri;
 }
 
 async function pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
-  // The system's gallery picker returns only the chosen photo, and needs no permission.
-  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    return { kind: 'denied' };
-  }
   const launchPicker =
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   try {
+    // The system's gallery picker returns only the chosen photo, and needs no permission.
+    if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+      return { kind: 'denied' };
+    }
     const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
     if (!asset) {
       return { kind: 'cancelled' };

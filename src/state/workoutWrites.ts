@@ -1,6 +1,5 @@
 import { RequestError } from '@/api/RequestError';
 import { NAME_TAKEN_MESSAGE } from '@/domain/errors';
-import { toNameKey } from '@/domain/text';
 import { isSameContent } from '@/domain/workouts/content';
 import { completeEquipmentTag } from '@/domain/workouts/deriveTags';
 import { type Workout, type WorkoutContent, WorkoutContentSchema } from '@/domain/workouts/workout';
@@ -14,7 +13,7 @@ import type { AccountScope } from './core/types';
 import type { Write } from './outbox/entry';
 import { appendWrites } from './outbox/persistence';
 import { StorageFullError } from './storage/createDeviceStorage';
-import { selectCachedWorkout, selectOwnWorkouts } from './workouts';
+import { selectCachedWorkout, selectIsNameTaken } from './workouts';
 
 export type PhotoChange =
   { kind: 'kept' } | { kind: 'removed' } | { kind: 'replaced'; photoId: string };
@@ -29,12 +28,7 @@ type WorkoutEdit = {
 
 /** Throws `nameTaken` if an own workout other than `workoutId` has `name`. */
 export function assertNameIsFree(scope: AccountScope, workoutId: string, name: string): void {
-  const nameKey = toNameKey(name);
-  if (
-    selectOwnWorkouts(scope.getState()).some(
-      ({ id, nameLower }) => id !== workoutId && nameLower === nameKey,
-    )
-  ) {
+  if (selectIsNameTaken(scope.getState(), name, workoutId)) {
     throw new RequestError({
       code: 'nameTaken',
       message: NAME_TAKEN_MESSAGE,

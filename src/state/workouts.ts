@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { toNameKey } from '@/domain/text';
 import { isEffectivelyPublic } from '@/domain/workouts/permissions';
 import type { Workout } from '@/domain/workouts/workout';
 
@@ -34,6 +35,14 @@ export const selectOwnWorkouts = createSelector(
       .sort((left, right) => right.createdAt - left.createdAt);
   },
 );
+
+/** Whether an own workout other than `exceptWorkoutId` has `name`. */
+export function selectIsNameTaken(state: RootState, name: string, exceptWorkoutId?: string) {
+  const nameKey = toNameKey(name);
+  return selectOwnWorkouts(state).some(
+    ({ id, nameLower }) => id !== exceptWorkoutId && nameLower === nameKey,
+  );
+}
 
 const selectOwnWorkoutsById = createSelector(
   [selectOwnWorkouts],

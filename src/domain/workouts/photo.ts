@@ -8,3 +8,12 @@ export const PHOTO_LIMITS = {
 export function getThumbnailPath(photoPath: string): string {
   return photoPath.replace(/\.jpg$/, '-small.jpg');
 }
+
+type PixelSize = { width: number; height: number };
+
+/** Returns `size` scaled down to the long edge of PHOTO_LIMITS, and never scaled up. */
+export function fitPhotoSize({ width, height }: PixelSize): PixelSize {
+  const scale = Math.min(1, PHOTO_LIMITS.longEdgePixels / Math.max(width, height));
+  const scaleEdge = (pixels: number) => Math.max(1, Math.round(pixels * scale));
+  return { width: scaleEdge(width), height: scaleEdge(height) };
+}

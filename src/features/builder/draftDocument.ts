@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import { type BuilderDraft, BuilderDraftSchema, EMPTY_DRAFT } from '@/domain/builder/draft';
 import type { ExercisesById } from '@/domain/exercises/exercise';
+import { selectUser } from '@/state/auth';
 import { selectExercisesById } from '@/state/catalogue';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { defineLocalDocument } from '@/state/localDocument';
@@ -20,6 +21,11 @@ export const selectDraft = draftDocument.selectValue;
 export function selectEditedWorkout(state: RootState) {
   const workoutId = selectDraft(state).original?.workoutId;
   return workoutId ? selectOwnWorkouts(state).find(({ id }) => id === workoutId) : undefined;
+}
+
+/** Whether a change to the edited workout's content or photo would end its featuring. */
+export function selectWouldEditUnfeature(state: RootState): boolean {
+  return Boolean(selectEditedWorkout(state)?.featured) && !selectUser(state)?.isTrainer;
 }
 
 /** Applies `change` synchronously, then removes the photo file that it dropped, if any. */

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useStore } from 'react-redux';
 
 import { useConfirm } from '@/components/ui/ConfirmProvider';
+import { useToast } from '@/components/ui/ToastProvider';
 import {
   type BuilderDraft,
   createCopyDraft,
@@ -23,6 +24,7 @@ export function useOpenBuilder() {
   const store = useStore<RootState>();
   const changeDraft = useChangeDraft();
   const requestConfirmation = useConfirm();
+  const showToast = useToast();
 
   function confirmDiscard({ name }: BuilderDraft) {
     const shortName = truncateCodePoints(cleanName(name), WORKOUT_LIMITS.maxNameLength);
@@ -44,6 +46,8 @@ export function useOpenBuilder() {
       (!isResumed && (await confirmDiscard(current)))
     ) {
       changeDraft(draft);
+      // A pending Undo belongs to the previous draft.
+      showToast(null);
     }
     router.navigate('/builder');
   }

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { MuscleFigure } from '@/components/workout/MuscleFigure';
+import { formatMinutes } from '@/domain/labels';
+import { formatCount } from '@/domain/text';
+import { listMainMuscleGroups, lookUpExercises } from '@/domain/workouts/deriveTags';
+import { estimateMinutes } from '@/domain/workouts/duration';
+import { SIZE, SPACE } from '@/theme/tokens';
+
+import { useDraftValue } from './draftDocument';
+
+/** Save, beside a summary of the rows that stays in view while they change. */
+export function SaveBar({ isBusy, onSave }: { isBusy: boolean; onSave: () => void }) {
+  const rows = useDraftValue((draft) => draft.rows);
+  const mainGroups = useDraftValue((draft, exercisesById) =>
+    listMainMuscleGroups(lookUpExercises(draft.rows, exercisesById)),
+  );
+  const setCount = rows.reduce((count, { sets }) => count + sets, 0);
+
+  return (
+    <View style={styles.bar}>
+      {rows.length > 0 && (
+        <>
+          <MuscleFigure mainGroups={mainGroups} height={SIZE.control} />
+          <View style={styles.summary}>
+            <Text variant="detailStrong">{formatCount(setCount, 'set')}</Text>
+            <Text variant="caption" color="textSecondary">
+              about {formatMinutes(Math.round(estimateMinutes(rows)))}
+            </Text>
+          </View>
+        </>
+      )}
+      <Button label="Save" isLoading={isBusy} onPress={onSave} style={styles.button} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'center', flexDirection: 'row', gap: SPACE.md },
+  summary: { flexShrink: 1, minWidth: 88 },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { countCodePoints } from '@/domain/text';
+import { WORKOUT_LIMITS } from '@/domain/workouts/workout';
+
+import { useChangeDraft, useDraftValue } from './draftDocument';
+import { useFieldState } from './useDraftValidation';
+
+/** Text over a field's limit is kept for the member to shorten; this bounds the stored draft. */
+const MAX_INPUT_LENGTH = 5000;
+
+type DraftTextFieldProps = TextFieldProps & { path: 'name' | 'description'; limit: number };
+
+function DraftTextField({ path, limit, ...props }: DraftTextFieldProps) {
+  const value = useDraftValue((draft) => draft[path]);
+  const changeDraft = useChangeDraft();
+  const { error, registerView } = useFieldState(path);
+  return (
+    <View ref={registerView} collapsable={false}>
+      <TextField
+        value={value}
+        onChangeText={(text) => changeDraft({ [path]: text })}
+        annotation={`${countCodePoints(value.normalize('NFC').trim())}/${limit}`}
+        error={error}
+        maxLength={MAX_INPUT_LENGTH}
+        {...props}
+      />
+    </View>
+  );
+}
+
+export function NameField() {
+  return (
+    <DraftTextField
+      path="name"
+      label="Name"
+      limit={WORKOUT_LIMITS.maxNameLength}
+      placeholder="Name your workout"
+      autoCapitalize="words"
+      autoComplete="off"
+      enterKeyHint="done"
+    />
+  );
+}
+
+export function DescriptionField() {
+  return (
+    <DraftTextField
+      path="description"
+      label="Description"
+      limit={WORKOUT_LIMITS.maxDescriptionLength}
+      placeholder="Who it's for, or how to pace it (optional)"
+      multiline
+    />
+  );
+}

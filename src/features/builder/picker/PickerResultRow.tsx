@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Info from 'lucide-react-native/icons/info';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { ExerciseThumbnail } from '@/components/workout/ExerciseThumbnail';
+import type { Exercise } from '@/domain/exercises/exercise';
+import { formatExerciseSubtitle } from '@/features/exercises/formatExerciseSubtitle';
+import { StarButton } from '@/features/exercises/StarButton';
+import { createStylesHook } from '@/theme/createStylesHook';
+import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
+
+import { useDraftValue } from '../draftDocument';
+
+type PickerResultRowProps = {
+  exercise: Exercise;
+  /** The verb of the row's accessible name. */
+  actionLabel: string;
+  disabled: boolean;
+  onPick: (exercise: Exercise) => void;
+};
+
+export const PickerResultRow = memo(function PickerResultRow({
+  exercise,
+  actionLabel,
+  disabled,
+  onPick,
+}: PickerResultRowProps) {
+  const styles = useStyles();
+  const addedCount = useDraftValue(
+    (draft) => draft.rows.filter(({ exerciseId }) => exerciseId === exercise.id).length,
+  );
+  const isAdded = addedCount > 0;
+  const addedLabel = addedCount > 1 ? `Added ${addedCount} times` : 'Added';
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={`${actionLabel} ${exercise.name}${isAdded ? ' again' : ''}`}
+        disabled={disabled}
+        onPress={() => onPick(exercise)}
+        style={styles.main}
+      >
+        {isAdded ? (
+          <View style={styles.addedMark}>
+            <Icon icon={Check} size={24} color="onAccent" />
+          </View>
+        ) : (
+          <ExerciseThumbnail muscleGroup={exercise.muscleGroups[0]} />
+        )}
+        <View style={styles.text}>
+          <Text variant="bodyStrong">{exercise.name}</Text>
+          <Text variant="detail" color={isAdded ? 'accentText' : 'textSecondary'} numberOfLines={1}>
+            {isAdded ? addedLabel : formatExerciseSubtitle(exercise)}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton
+        icon={Info}
+        label={`About ${exercise.name}`}
+        color="textSecondary"
+        onPress={() => router.navigate(`/exercise/${exercise.id}`)}
+      />
+      <StarButton exercise={exercise} />
+    </View>
+  );
+});
+
+const useStyles = createStylesHook((palette) => ({
+  row: { alignItems: 'center', flexDirection: 'row' },
+  main: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    gap: SPACE.md,
+    // Fits a two-line name, so that new results rarely change the list's layout.
+    minHeight: 72,
+    outlineOffset: -2,
+    paddingVertical: SPACE.xs,
+  },
+  text: { flex: 1 },
+  addedMark: {
+    alignItems: 'center',
+    backgroundColor: palette.accent,
+    borderCurve: 'continuous',
+    borderRadius: RADIUS.small,
+    height: SIZE.control,
+    justifyContent: 'center',
+    width: SIZE.control,
+  },
+}));

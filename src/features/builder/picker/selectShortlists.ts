@@ -1,0 +1,34 @@
+import type { PickerShortlists } from '@/domain/builder/pickerSections';
+import type { Exercise } from '@/domain/exercises/exercise';
+import { listSimilarExercises } from '@/domain/exercises/listSimilarExercises';
+import { selectCatalogue } from '@/state/catalogue';
+import { selectRecentSessions } from '@/state/sessions';
+import { selectStarredExerciseIds } from '@/state/stars';
+import type { RootState } from '@/state/store';
+import { selectOwnWorkouts } from '@/state/workouts';
+
+import { selectDraft } from '../draftDocument';
+
+const MAX_RECENT_SOURCE_COUNT = 10;
+
+/** Recent exercises are the draft's, then those of the latest sessions and own workouts. */
+export function selectShortlists(state: RootState, replaced?: Exercise): PickerShortlists {
+  const recentRows = [
+    ...selectOwnWorkouts(state).map(({ updatedAt, items }) => ({ usedAt: updatedAt, rows: items })),
+    ...selectRecentSessions(state).map(({ startedAt, sets }) => ({
+      usedAt: startedAt,
+      rows: sets,
+    })),
+  ]
+    .sort((left, right) => right.usedAt - left.usedAt)
+    .slice(0, MAX_RECENT_SOURCE_COUNT)
+    .flatMap<{ exerciseId: string }>(({ rows }) => rows);
+  const draftRows = [...selectDraft(state).rows].reverse();
+  const similar = replaced ? listSimilarExercises(replaced, selectCatalogue(state)) : [];
+
+  return {
+    similarIds: similar.map(({ id }) => id),
+    starredIds: [...selectStarredExerciseIds(state)],
+    recentIds: [...draftRows, ...recentRows].map(({ exerciseId }) => exerciseId),
+  };
+}

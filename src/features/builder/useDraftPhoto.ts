@@ -1,0 +1,39 @@
+import { useState } from 'react';
+
+import { useRunAction } from '@/components/ui/useRunAction';
+import { useServices } from '@/services/ServicesContext';
+import type { PhotoPickResult, PhotoSource } from '@/services/types';
+import { storeDraftPhoto } from '@/state/workoutWrites';
+
+import { useChangeDraft } from './draftDocument';
+
+export type PhotoFailure = {
+  kind: Exclude<PhotoPickResult['kind'], 'picked' | 'cancelled'>;
+  source: PhotoSource;
+};
+
+/** Picks a photo into the draft. After a failure, the draft keeps the photo that it had. */
+export function useDraftPhoto() {
+  const { photoPicker } = useServices();
+  const changeDraft = useChangeDraft();
+  const runAction = useRunAction();
+  const [isPicking, setIsPicking] = useState(false);
+  const [failure, setFailure] = useState<PhotoFailure | null>(null);
+
+  async function pickPhoto(source: PhotoSource) {
+    setFailure(null);
+    setIsPicking(true);
+    const result = await photoPicker.pickPhoto(source);
+    if (result.kind === 'picked') {
+      const outcome = await runAction(storeDraftPhoto(result.uri));
+      if (outcome.ok) {
+        changeDraft({ photo: { kind: 'replaced', photoId: outcome.value } });
+      }
+    } else if (result.kind !== 'cancelled') {
+      setFailure({ kind: result.kind, source });
+    }
+    setIsPicking(false);
+  }
+
+  return { isPicking, failure, pickPhoto };
+}
