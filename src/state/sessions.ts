@@ -7,6 +7,7 @@ import {
 } from '@/domain/sessions/completedSession';
 import { getMonthBucket } from '@/domain/sync/partition';
 
+import { selectUser } from './auth';
 import { MISSING_VERSION } from './cache/cacheSlice';
 import { loadMonth } from './cache/persistence';
 import { enqueueWrites, syncAccount } from './core/scheduler';
@@ -23,21 +24,21 @@ export const selectMonthSessions = createSelector(
   [
     (state: RootState, month: string) => state.cache.partitions.sessions[month]?.records,
     (_state: RootState, month: string) => month,
-    (state: RootState) => state.auth.user?.uid,
+    selectUser,
     selectSessionEntries,
-    (state: RootState) => selectDeletedWorkoutIds(state),
+    selectDeletedWorkoutIds,
   ],
-  (syncedSessions, month, uid, entries, deletedWorkoutIds): CompletedSession[] => {
+  (syncedSessions, month, user, entries, deletedWorkoutIds): CompletedSession[] => {
     const sessions = new Map(syncedSessions?.map((session) => [session.id, session]));
     for (const { write } of entries) {
       if (write.kind === 'deleteSession') {
         sessions.delete(write.recordId);
       } else if (
-        uid &&
+        user &&
         getMonthBucket(write.session.date) === month &&
         !sessions.has(write.recordId)
       ) {
-        sessions.set(write.recordId, { ...write.session, uid, isWorkoutDeleted: false });
+        sessions.set(write.recordId, { ...write.session, uid: user.uid, isWorkoutDeleted: false });
       }
     }
     return [...sessions.values()]
