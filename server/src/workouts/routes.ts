@@ -1,4 +1,4 @@
-import { lookUpExercises, resolveEquipmentTag } from '../../../src/domain/workouts/deriveTags';
+import { completeEquipmentTag } from '../../../src/domain/workouts/deriveTags';
 import {
   type WorkoutContent,
   WorkoutCreateSchema,
@@ -18,8 +18,7 @@ function resolveContent<Content extends WorkoutContent>(
   catalogue: Catalogue,
 ): Content {
   assertKnownExercises(catalogue, 'items', content.items);
-  const exercises = lookUpExercises(content.items, catalogue.exercisesById);
-  return { ...content, equipment: resolveEquipmentTag(content.equipment, exercises) };
+  return completeEquipmentTag(content, catalogue.exercisesById);
 }
 
 export function registerWorkoutRoutes(app: App, { database, catalogue }: ServerContext): void {
