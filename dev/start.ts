@@ -34,6 +34,8 @@ function spawnBundler(options: { isLan: boolean; host: string; appPort: string; 
     {
       EXPO_PUBLIC_API_PORT: options.apiPort,
       EXPO_NO_TYPESCRIPT_SETUP: '1',
+      // Metro cannot serve a lazy bundle of a module outside dev/, its project root.
+      EXPO_NO_METRO_LAZY: '1',
       REACT_NATIVE_PACKAGER_HOSTNAME: options.host,
       // Without a display, Expo must not try to launch its desktop debugger.
       ...(!hasDisplay && { EXPO_UNSTABLE_HEADLESS: '1' }),

@@ -14,11 +14,10 @@ export function createDeferredComponent<Props extends object>(
     return { default: loadedComponent };
   }
 
-  const lazyComponent: ComponentType<Props> = lazy(preload);
-
   function DeferredComponent(props: Props) {
     // Fixed for the life of this instance, since a changed element type would remount it.
-    const [component] = useState(() => loadedComponent ?? lazyComponent);
+    // `lazy` caches a failed import, so each instance creates its own.
+    const [component] = useState<ComponentType<Props>>(() => loadedComponent ?? lazy(preload));
     return <Suspense>{createElement(component, props)}</Suspense>;
   }
 
