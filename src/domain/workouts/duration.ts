@@ -2,6 +2,8 @@ import { DURATION_VALUES, type DurationMin } from '../tags';
 import type { WorkoutItem } from './workout';
 
 export const SECONDS_PER_REP = 3;
+/** What a stepper adds to a hold; a multiple of SECONDS_PER_REP. */
+export const HOLD_STEP_SECONDS = 15;
 export const REST_SECONDS = 90;
 
 /** Returns the unrounded duration of `items` in minutes. */

@@ -5,14 +5,13 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import type { DraftRow } from '@/domain/builder/draft';
 import { updateRow } from '@/domain/builder/draftRows';
-import { SECONDS_PER_REP } from '@/domain/workouts/duration';
+import { HOLD_STEP_SECONDS, SECONDS_PER_REP } from '@/domain/workouts/duration';
 import { WORKOUT_LIMITS } from '@/domain/workouts/workout';
 import { SPACE } from '@/theme/tokens';
 
 import { useChangeDraft } from './draftDocument';
 import { useFieldState } from './useDraftValidation';
 
-const HOLD_STEP_SECONDS = 15;
 const MAX_HOLD_SECONDS = WORKOUT_LIMITS.maxReps * SECONDS_PER_REP;
 const HOLD_ERROR_MESSAGE = `A hold lasts ${SECONDS_PER_REP} to ${MAX_HOLD_SECONDS} seconds`;
 const MIN_STEPPER_WIDTH = 126;

@@ -14,8 +14,8 @@ import { selectCatalogue, selectExercisesById } from '@/state/catalogue';
 import { useAppSelector } from '@/state/hooks';
 
 import { CatalogueDownload } from './CatalogueDownload';
+import { CatalogueRow } from './CatalogueRow';
 import { ExerciseOverview } from './ExerciseOverview';
-import { ExerciseRow } from './ExerciseRow';
 import { InstructionSteps } from './InstructionSteps';
 import { StarButton } from './StarButton';
 
@@ -70,7 +70,7 @@ export function ExerciseScreen() {
         <Section title="Similar exercises">
           <RowGroup>
             {listSimilarExercises(exercise, catalogue).map((similar) => (
-              <ExerciseRow key={similar.id} exercise={similar} />
+              <CatalogueRow key={similar.id} exercise={similar} />
             ))}
           </RowGroup>
         </Section>

@@ -4,7 +4,7 @@ import { RowGroupItem } from '@/components/ui/Card';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { useAccountRefresh } from '@/components/ui/useAccountRefresh';
 import { matchesExerciseFilters } from '@/domain/filters';
-import { ExerciseRow } from '@/features/exercises/ExerciseRow';
+import { CatalogueRow } from '@/features/exercises/CatalogueRow';
 import { selectExercisesById } from '@/state/catalogue';
 import { useAppSelector } from '@/state/hooks';
 import { selectStarredExerciseIds } from '@/state/stars';
@@ -33,7 +33,7 @@ export function LibraryExerciseList({ filters, header, onClearFilters }: Library
       keyExtractor={(exercise) => exercise.id}
       renderItem={({ item, index }) => (
         <RowGroupItem isFirst={index === 0} isLast={index === exercises.length - 1}>
-          <ExerciseRow exercise={item} />
+          <CatalogueRow exercise={item} />
         </RowGroupItem>
       )}
       ListHeaderComponent={header}

@@ -2,11 +2,9 @@ import { memo } from 'react';
 
 import { Stepper } from '@/components/ui/Stepper';
 import { MAX_LOGGED_REPS } from '@/domain/sessions/completedSession';
-import { SECONDS_PER_REP } from '@/domain/workouts/duration';
+import { HOLD_STEP_SECONDS, SECONDS_PER_REP } from '@/domain/workouts/duration';
 
 import { useSessionEdits } from './useSessionEdits';
-
-const HOLD_STEP_SECONDS = 15;
 
 type SetRepsStepperProps = { setIndex: number; reps: number; isHold: boolean };
 

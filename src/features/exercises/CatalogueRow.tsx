@@ -9,7 +9,7 @@ import { formatExerciseSubtitle } from './formatExerciseSubtitle';
 import { StarButton } from './StarButton';
 
 /** An exercise with its star. It opens the exercise's page. */
-export const ExerciseRow = memo(function ExerciseRow({ exercise }: { exercise: Exercise }) {
+export const CatalogueRow = memo(function CatalogueRow({ exercise }: { exercise: Exercise }) {
   return (
     <Row
       title={exercise.name}
