@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function GenerateTab() {
-  return <Screen title="Generate">{null}</Screen>;
-}
+export { GenerateScreen as default } from '@/features/generator/GenerateScreen';

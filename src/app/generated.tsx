@@ -1,0 +1,1 @@
+export { GeneratedScreen as default } from '@/features/generator/GeneratedScreen';

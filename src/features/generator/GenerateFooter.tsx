@@ -1,0 +1,28 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+
+import { Button } from '@/components/ui/Button';
+import { useAppSelector } from '@/state/hooks';
+
+import { requestDocument } from './documents';
+import { GenerationFailure } from './GenerationFailure';
+import { useGenerate } from './useGenerate';
+
+export function GenerateFooter() {
+  const { isGenerating, failedGeneration, submitRequest } = useGenerate();
+  const isFailureCurrent = useAppSelector(
+    (state) => requestDocument.selectValue(state) === failedGeneration?.request,
+  );
+  return (
+    <>
+      {failedGeneration && isFailureCurrent && (
+        <GenerationFailure {...failedGeneration} onRetry={() => void submitRequest()} />
+      )}
+      <Button
+        label="Generate"
+        icon={Sparkles}
+        isLoading={isGenerating}
+        onPress={() => void submitRequest()}
+      />
+    </>
+  );
+}
