@@ -179,15 +179,17 @@ export function toOutcome({ error }: { error?: RemoteError }): Outcome {
   return error ? { ok: false, failure: toActionFailure(error) } : { ok: true, value: undefined };
 }
 
+export function getListedWorkoutId(item: Workout | ReportedWorkout): string {
+  return 'id' in item ? item.id : item.workout.id;
+}
+
 /**
  * Returns the items of an infinite query's `data`, memoised. A workout whose save count moved it
  * across a page boundary is listed once.
  */
 export const flattenPages = weakMapMemoize(
   <Item extends Workout | ReportedWorkout>(data: { pages: Page<Item>[] } | undefined): Item[] => {
-    const getWorkoutId = (item: Workout | ReportedWorkout) =>
-      'id' in item ? item.id : item.workout.id;
     const items = data?.pages.flatMap((page) => page.items) ?? [];
-    return [...new Map(items.map((item) => [getWorkoutId(item), item])).values()];
+    return [...new Map(items.map((item) => [getListedWorkoutId(item), item])).values()];
   },
 );

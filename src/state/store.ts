@@ -14,6 +14,8 @@ import { REMOTE_TAGS, remoteApi } from './remoteApi';
 import { createDeviceStorage } from './storage/createDeviceStorage';
 import { selectIsOffline } from './sync';
 
+const INVALIDATION_DEBOUNCE_MS = 300;
+
 function createListeners(device: DeviceScope) {
   const { middleware, startListening } = createListenerMiddleware<RootState>();
   startListening({
@@ -24,6 +26,16 @@ function createListeners(device: DeviceScope) {
     predicate: (_action, state, previousState) =>
       selectIsOffline(previousState) && !selectIsOffline(state),
     effect: () => device.dispatch(remoteApi.util.invalidateTags(REMOTE_TAGS)),
+  });
+  // Discover and profiles list the member's own public workouts too.
+  startListening({
+    predicate: (_action, { cache }, { cache: previousCache }) =>
+      previousCache.isComplete && cache.partitions.workouts !== previousCache.partitions.workouts,
+    effect: async (_action, { cancelActiveListeners, delay }) => {
+      cancelActiveListeners();
+      await delay(INVALIDATION_DEBOUNCE_MS);
+      device.dispatch(remoteApi.util.invalidateTags(REMOTE_TAGS));
+    },
   });
   // The system reports no reconnect after a hung connection, so retries probe for it.
   startListening({

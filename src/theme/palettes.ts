@@ -22,6 +22,8 @@ const light = {
   shadow: 'rgba(17, 24, 39, 0.12)',
   /** Behind `onAccent` text that lies on a photo or a cover colour. */
   scrim: 'rgba(0, 0, 0, 0.62)',
+  /** Text that lies directly on a cover colour. */
+  onCover: '#111827',
   coverFigure: 'rgba(17, 24, 39, 0.24)',
 };
 

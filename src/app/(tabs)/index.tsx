@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function DiscoverTab() {
-  return <Screen title="Discover">{null}</Screen>;
-}
+export { DiscoverScreen as default } from '@/features/discover/DiscoverScreen';

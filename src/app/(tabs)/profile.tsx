@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function ProfileTab() {
-  return <Screen title="Profile">{null}</Screen>;
-}
+export { OwnProfileScreen as default } from '@/features/profile/OwnProfileScreen';

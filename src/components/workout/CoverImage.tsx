@@ -1,6 +1,12 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { type DimensionValue, StyleSheet, View } from 'react-native';
+import {
+  type DimensionValue,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import type { MuscleGroup } from '@/domain/tags';
 import { COVER_COLORS } from '@/theme/palettes';
@@ -16,6 +22,7 @@ export type CoverLayoutProps = {
   width?: DimensionValue;
   radius?: number;
   sides?: 'both' | 'best';
+  style?: StyleProp<ViewStyle>;
   /** Overlays such as badges, positioned absolutely by the caller. */
   children?: ReactNode;
 };
@@ -36,12 +43,13 @@ export function CoverImage({
   width = '100%',
   radius = RADIUS.card,
   sides,
+  style,
   children,
 }: CoverImageProps) {
   const palette = usePalette();
   const backgroundColor = COVER_COLORS[parseInt(workoutId.slice(-2), 16) % COVER_COLORS.length];
   return (
-    <View style={[styles.cover, { backgroundColor, borderRadius: radius, height, width }]}>
+    <View style={[styles.cover, { backgroundColor, borderRadius: radius, height, width }, style]}>
       <BodyFigure
         mainGroups={muscleGroups}
         height={Math.round(height * FIGURE_HEIGHT_RATIO)}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { formatMinutes, formatMuscleGroups } from '@/domain/labels';
@@ -7,6 +6,7 @@ import { RADIUS } from '@/theme/tokens';
 
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { useOpenWorkout } from './useOpenWorkout';
 import { WorkoutCover } from './WorkoutCover';
 
 export const ROW_COVER_SIZE = 64;
@@ -20,6 +20,7 @@ type WorkoutRowProps = {
 
 /** A row that opens the workout. */
 export function WorkoutRow({ workout, caption, trailing }: WorkoutRowProps) {
+  const openWorkout = useOpenWorkout();
   return (
     <Row
       title={workout.name}
@@ -33,7 +34,7 @@ export function WorkoutRow({ workout, caption, trailing }: WorkoutRowProps) {
         />
       }
       trailing={trailing}
-      onPress={() => router.push(`/w/${workout.id}`)}
+      onPress={() => openWorkout(workout)}
     >
       <Text variant="detail" color="textSecondary" numberOfLines={1}>
         {formatMinutes(workout.durationMin)} · {formatMuscleGroups(workout.muscleGroups)}

@@ -1,0 +1,1 @@
+export { CuratorScreen as default } from '@/features/curator/CuratorScreen';

@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+
+import { OFFLINE_FAILURE } from '@/api/RequestError';
+import { usePagedList } from '@/components/ui/usePagedList';
+import type { TagFilters } from '@/domain/filters';
+import type { Workout } from '@/domain/workouts/workout';
+import { useAppSelector } from '@/state/hooks';
+import { flattenPages, useDiscoverInfiniteQuery } from '@/state/remoteApi';
+import { selectBlockedMembers } from '@/state/shares';
+import { selectIsOffline } from '@/state/sync';
+
+export function useDiscoverList(filters: TagFilters, searchText: string) {
+  const query = useDiscoverInfiniteQuery(
+    { ...filters, q: searchText },
+    { refetchCachedPages: false },
+  );
+  const list = usePagedList(query);
+  const isOffline = useAppSelector(selectIsOffline);
+  const blockedMembers = useAppSelector(selectBlockedMembers);
+  const failure = list.failure ?? (isOffline ? OFFLINE_FAILURE : undefined);
+  // The previous results stay while a new search loads, but not once it has failed.
+  const data = failure ? query.currentData : query.data;
+
+  const { featured, workouts } = useMemo(() => {
+    // A long list is not refetched after a block.
+    const isListed = (workout: Workout) =>
+      !blockedMembers.some(({ username }) => username === workout.ownerUsername);
+    return {
+      featured: (data?.pages[0]?.featured ?? []).filter(isListed),
+      workouts: flattenPages(data).filter(isListed),
+    };
+  }, [blockedMembers, data]);
+
+  return { ...list, failure, featured, workouts, isLoaded: query.currentData !== undefined };
+}
