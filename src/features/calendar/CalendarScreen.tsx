@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
+import { RefreshControl } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { useRunAction } from '@/components/ui/useRunAction';
+import { useAccountRefresh } from '@/components/ui/useAccountRefresh';
 import { isCalendarDate } from '@/domain/sessions/completedSession';
 import { getMonthBucket } from '@/domain/sync/partition';
-import { refreshAccount } from '@/state/sync';
 
 import { DaySessions } from './DaySessions';
 import { MonthGrid } from './MonthGrid';
@@ -25,7 +25,7 @@ function createSelection(date: string): Selection {
 }
 
 function Calendar({ initialSelection }: { initialSelection: Selection | null }) {
-  const runAction = useRunAction();
+  const refreshProps = useAccountRefresh();
   const today = useToday();
   // Null follows today.
   const [selection, setSelection] = useState(initialSelection);
@@ -46,7 +46,7 @@ function Calendar({ initialSelection }: { initialSelection: Selection | null }) 
         )
       }
     >
-      <ScreenScrollView>
+      <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
         <MonthGrid
           month={month}
           today={today}
@@ -60,13 +60,13 @@ function Calendar({ initialSelection }: { initialSelection: Selection | null }) 
             tone="warning"
             icon={WifiOff}
             message="You're offline, and this month isn't on this device. Reconnect to see it."
-            action={{ label: 'Retry', onPress: () => runAction(refreshAccount()) }}
+            action={{ label: 'Retry', onPress: refreshProps.onRefresh }}
           />
         )}
         <DaySessions
           date={selectedDate}
           today={today}
-          sessions={sessions.filter((session) => session.date === selectedDate)}
+          sessions={sessions.filter((session) => session.date === selectedDate).reverse()}
           status={status}
         />
         {status !== 'unavailable' && <WeekSummary date={selectedDate} />}

@@ -14,6 +14,7 @@ import { SessionCard } from './SessionCard';
 type DaySessionsProps = {
   date: string;
   today: string;
+  /** Latest first, so that the session just finished is in view. */
   sessions: CompletedSession[];
   status: ReturnType<typeof selectMonthStatus>;
 };

@@ -25,7 +25,7 @@ export function CurrentExercise({ row }: { row: ActiveRow }) {
       <View style={styles.exercise}>
         <View style={styles.header}>
           <View style={styles.titles}>
-            <Text variant="title" headingLevel={2}>
+            <Text variant="title" headingLevel={2} style={styles.name}>
               {exerciseName}
             </Text>
             {exercise && (
@@ -48,7 +48,7 @@ export function CurrentExercise({ row }: { row: ActiveRow }) {
           ))}
         </RowGroup>
       </View>
-      {exercise && <ExerciseInstructions exercise={exercise} />}
+      {exercise && <ExerciseInstructions instructions={exercise.instructions} />}
     </>
   );
 }
@@ -57,4 +57,6 @@ const styles = StyleSheet.create({
   exercise: { gap: SPACE.lg },
   header: { alignItems: 'center', flexDirection: 'row', gap: SPACE.md },
   titles: { flex: 1, gap: 2 },
+  // Smaller than a title, so that a long name leaves room for its sets on a small phone.
+  name: { fontSize: 23, lineHeight: 28 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { useIsKeyboardVisible } from '@/components/ui/useIsKeyboardVisible';
 import {
   type ActiveRow,
   type ActiveSession,
@@ -48,15 +49,19 @@ function NextStepButton({ session, row, onFinish }: SessionControlsProps) {
 
 export function SessionControls({ session, row, onFinish }: SessionControlsProps) {
   const { moveToRow } = useSessionEdits();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { rows, rowIndex, restStartedAt } = session;
   const hasSetsLeft = findUnfinishedRowIndex(session) !== null;
 
   return (
     <>
-      <RestCountdown
-        restStartedAt={restStartedAt}
-        idleMessage={hasSetsLeft ? 'Ready when you are' : 'All sets done. Nice work!'}
-      />
+      {/* Leaves room for the edited set above the keyboard of a small phone. */}
+      {!isKeyboardVisible && (
+        <RestCountdown
+          restStartedAt={restStartedAt}
+          idleMessage={hasSetsLeft ? 'Ready when you are' : 'All sets done. Nice work!'}
+        />
+      )}
       <View style={styles.buttons}>
         <IconButton
           icon={ChevronLeft}
@@ -80,5 +85,5 @@ export function SessionControls({ session, row, onFinish }: SessionControlsProps
 
 const styles = StyleSheet.create({
   buttons: { alignItems: 'center', flexDirection: 'row', gap: SPACE.sm },
-  button: { flex: 1, minHeight: 64 },
+  button: { flex: 1, minHeight: 64, userSelect: 'none' },
 });
