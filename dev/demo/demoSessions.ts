@@ -8,7 +8,8 @@ import range from 'lodash/range';
 
 import type { ExercisesById } from '../../src/domain/exercises/exercise';
 import type { SessionCreate } from '../../src/domain/sessions/completedSession';
-import { lookUpExercises } from '../../src/domain/workouts/deriveTags';
+import { createActiveSession } from '../../src/domain/training/activeSession';
+import { buildSessionRecord } from '../../src/domain/training/buildSessionRecord';
 import { estimateMinutes } from '../../src/domain/workouts/duration';
 import type { Workout } from '../../src/domain/workouts/workout';
 
@@ -42,17 +43,11 @@ export function buildDemoSession(
   startTime: Date,
   exercisesById: ExercisesById,
 ): SessionCreate {
-  const exercises = lookUpExercises(workout.items, exercisesById);
-  return {
-    id: randomUUID(),
-    workoutId: workout.id,
-    workoutName: workout.name,
-    date: format(startTime, 'yyyy-MM-dd'),
-    startedAt: startTime.getTime(),
-    finishedAt: addMinutes(startTime, estimateMinutes(workout.items)).getTime(),
-    sets: workout.items.flatMap(({ exerciseId, sets, reps }) =>
-      range(sets).map((setIndex) => ({ exerciseId, setIndex, reps, done: true })),
-    ),
-    muscleGroups: [...new Set(exercises.flatMap((exercise) => exercise.muscleGroups))],
-  };
+  const session = createActiveSession(workout, randomUUID(), startTime.getTime());
+  const rows = session.rows.map((row) => ({
+    ...row,
+    sets: row.sets.map(({ reps }) => ({ reps, done: true })),
+  }));
+  const finishTime = addMinutes(startTime, estimateMinutes(workout.items));
+  return buildSessionRecord({ ...session, rows }, exercisesById, finishTime.getTime());
 }

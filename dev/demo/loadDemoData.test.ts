@@ -13,7 +13,11 @@ import {
   users,
   workouts,
 } from '../../server/src/db/schema';
+import { workoutFields } from '../../server/src/workouts/workoutFields';
 import { indexExercisesById } from '../../src/domain/exercises/exercise';
+import { generateWorkout } from '../../src/domain/generator/generateWorkout';
+import type { GeneratorRequest } from '../../src/domain/generator/request';
+import { DIFFICULTY_VALUES, EQUIPMENT_VALUES } from '../../src/domain/tags';
 import { startTestServer, type TestServer } from '../../test/support/server';
 import { loadDemoData } from './loadDemoData';
 import { TEST_LOGINS, TEST_PASSWORD } from './testLogins';
@@ -87,5 +91,40 @@ describe('loadDemoData', () => {
   ])('lets $email sign in as $label', async ({ email, isPublic, isTrainer }) => {
     const { user } = await signInMember(server.database, { email, password: TEST_PASSWORD });
     expect(user).toMatchObject({ isPublic, isTrainer });
+  });
+});
+
+describe('the featured demo workouts', () => {
+  const chestRequest: GeneratorRequest = {
+    goal: 'muscle',
+    difficulty: 'intermediate',
+    durationMin: 45,
+    equipment: ['dumbbells'],
+    muscleGroups: ['chest'],
+  };
+
+  async function getGenerationKind(overrides: Partial<GeneratorRequest>) {
+    const featured = await server.database
+      .select(workoutFields)
+      .from(workouts)
+      .where(eq(workouts.featured, true));
+    return generateWorkout({ ...chestRequest, ...overrides }, { catalogue, featured, seed: 1 })
+      .kind;
+  }
+
+  it.each<Partial<GeneratorRequest>>([
+    { muscleGroups: ['chest', 'shoulders', 'triceps'] },
+    { muscleGroups: ['back', 'biceps'], equipment: [...EQUIPMENT_VALUES] },
+    { muscleGroups: ['back', 'biceps'], durationMin: 30 },
+    { muscleGroups: ['quads', 'hamstrings', 'glutes'], equipment: [...EQUIPMENT_VALUES] },
+    { muscleGroups: ['quads', 'hamstrings', 'glutes'], durationMin: 30 },
+    { muscleGroups: ['fullBody'] },
+    { muscleGroups: ['fullBody'], equipment: ['none'], durationMin: 30 },
+  ])('match the common request %j', async (overrides) => {
+    expect(await getGenerationKind(overrides)).toBe('featured');
+  });
+
+  it.each(DIFFICULTY_VALUES)('do not match 45 min of dumbbell chest at %s', async (difficulty) => {
+    expect(await getGenerationKind({ difficulty })).toBe('built');
   });
 });
