@@ -15,9 +15,10 @@ import { SPACE } from '@/theme/tokens';
 
 import { selectEditedWorkout, selectWouldEditUnfeature, useDraftValue } from './draftDocument';
 import { DraftRowList } from './DraftRowList';
+import { GoalField } from './GoalField';
 import { PhotoField } from './PhotoField';
 import { SaveBar } from './SaveBar';
-import { GoalField, TagSection } from './TagSection';
+import { TagSection } from './TagSection';
 import { DescriptionField, NameField } from './TextFields';
 import { useDraftActions } from './useDraftActions';
 import { useDraftPhoto } from './useDraftPhoto';

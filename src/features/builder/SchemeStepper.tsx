@@ -64,7 +64,7 @@ export function SchemeStepper({ row, index, exerciseName, unit, isPerSide }: Sch
         min={step}
         max={max}
         step={step}
-        isInvalid={error !== undefined}
+        isInvalid={error !== undefined || row[field] * scale > max}
       />
       {error && <FieldError message={unit === 'seconds' ? HOLD_ERROR_MESSAGE : error} />}
     </View>

@@ -11,42 +11,16 @@ import { MuscleGroupChoice } from '@/components/workout/MuscleGroupChoice';
 import { PresetSegments } from '@/components/workout/PresetSegments';
 import { TAG_OPTIONS } from '@/components/workout/tagOptions';
 import { getDraftEquipment, getDraftMuscleGroups } from '@/domain/builder/draft';
-import { applyGoalScheme, canApplyGoalScheme, getStartingScheme } from '@/domain/builder/draftRows';
 import { isEquipmentAvailable } from '@/domain/filters';
 import { formatEquipmentList, formatMinutes } from '@/domain/labels';
 import { EQUIPMENT_PRESETS } from '@/domain/presets';
 import type { Equipment } from '@/domain/tags';
 import { lookUpExercises, resolveEquipmentTag } from '@/domain/workouts/deriveTags';
 import { estimateMinutes, roundToDurationTag } from '@/domain/workouts/duration';
-import { formatSetScheme } from '@/domain/workouts/setScheme';
 import { SPACE } from '@/theme/tokens';
 
 import { useChangeDraft, useDraftValue } from './draftDocument';
 import { TagField } from './TagField';
-
-export function GoalField() {
-  const goal = useDraftValue((draft) => draft.goal);
-  const canApplyScheme = useDraftValue(canApplyGoalScheme);
-  const changeDraft = useChangeDraft();
-  const scheme = formatSetScheme(getStartingScheme(goal));
-  return (
-    <TagField path="goal" label="Goal" hint={`Exercises you add start at ${scheme}.`}>
-      <Segments
-        label="Goal"
-        options={TAG_OPTIONS.goal}
-        value={goal}
-        onChange={(value) => changeDraft({ goal: value })}
-      />
-      {canApplyScheme && (
-        <Button
-          label={`Set every exercise to ${scheme}`}
-          variant="plain"
-          onPress={() => changeDraft(applyGoalScheme)}
-        />
-      )}
-    </TagField>
-  );
-}
 
 function DifficultyField() {
   const difficulty = useDraftValue((draft) => draft.difficulty);
@@ -82,7 +56,7 @@ function DurationField() {
       {suggestion !== null && (
         <Notice
           icon={Timer}
-          message={`Estimate: ${formatMinutes(suggestion)}`}
+          message={`Estimate: closest to ${formatMinutes(suggestion)}`}
           action={
             suggestion === durationMin
               ? undefined

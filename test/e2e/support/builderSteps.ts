@@ -41,3 +41,8 @@ export async function fillAllButDuration(page: Page, name: string): Promise<void
   await getButton(page, 'Done').click();
   await getRadio(page, 'Beginner').click();
 }
+
+/** Returns the id in the address of a workout's page. */
+export function getOpenWorkoutId(page: Page): string {
+  return new URL(page.url()).pathname.replace('/w/', '');
+}

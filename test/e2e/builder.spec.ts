@@ -1,0 +1,158 @@
+import { postWorkout } from './support/backend';
+import {
+  expectRows,
+  fillAllButDuration,
+  getOpenWorkoutId,
+  getRadio,
+  openEditor,
+} from './support/builderSteps';
+import { expect, test } from './support/fixtures';
+import { expectNoAxeViolations, getButton, getInput, getText, openTab } from './support/steps';
+
+test('Acceptance check 3: Missing tag', async ({ page, member: _member }) => {
+  await page.goto('/builder');
+  await fillAllButDuration(page, 'Floor Work');
+
+  await getButton(page, 'Save').click();
+
+  const highlightedFields = page.locator('[aria-invalid="true"]');
+  await expect(highlightedFields.getByRole('radiogroup')).toHaveAccessibleName('Duration');
+  await expect(highlightedFields).toHaveCSS('outline-style', 'solid');
+  await expect(highlightedFields).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('alert')).toHaveText(['Choose a duration']);
+  await expect(page).toHaveURL('/builder');
+  await expectNoAxeViolations(page);
+});
+
+test('Acceptance check 12: Owner-only editing', async ({ page, backend, member }) => {
+  const workout = await postWorkout(await backend.createMember('owner', { isPublic: true }));
+
+  await page.goto(`/w/${workout.id}`);
+
+  await expect(getButton(page, 'Start')).toBeVisible();
+  await expect(getButton(page, 'Edit')).toHaveCount(0);
+  await expect(
+    member.api.updateWorkout(workout.id, { ...workout, name: 'Mine Now' }),
+  ).rejects.toMatchObject({ failure: { code: 'forbidden' } });
+});
+
+test('five exercises and five tags take 13 taps', async ({ page, member }) => {
+  let tapCount = 0;
+  await openTab(page, 'Library');
+  await page.exposeFunction('countTap', () => (tapCount += 1));
+  await page.evaluate("addEventListener('pointerdown', () => countTap(), true)");
+  const namesByQuery = {
+    bench: 'Barbell Bench Press',
+    ohp: 'Barbell Overhead Press',
+    pullups: 'Pull-Up',
+    'bb curl': 'Barbell Curl',
+    plank: 'Plank',
+  };
+
+  await getButton(page, 'New workout').click();
+  await getInput(page, 'Name').click();
+  await page.keyboard.type('Upper A');
+  await getRadio(page, 'Muscle').click();
+  await getButton(page, 'Add exercises').click();
+  for (const [query, name] of Object.entries(namesByQuery)) {
+    await expect(getInput(page, 'Search exercises')).toBeFocused();
+    await page.keyboard.type(query);
+    await getButton(page, `Add ${name}`).click();
+  }
+  await getButton(page, 'Done').click();
+  await getRadio(page, 'Intermediate').click();
+  await getButton(page, 'Use it').click();
+  await getButton(page, 'Save').click();
+
+  await expect(page).toHaveURL(/\/w\//);
+  await expect(async () => {
+    expect(await member.api.getWorkout(getOpenWorkoutId(page))).toMatchObject({
+      name: 'Upper A',
+      items: Array(5).fill({ sets: 4, reps: 10 }),
+      goal: 'muscle',
+      difficulty: 'intermediate',
+      durationMin: 45,
+      muscleGroups: ['chest', 'shoulders', 'back', 'biceps', 'core'],
+      equipment: ['barbell', 'machines', 'bench'],
+    });
+  }).toPass();
+  expect(tapCount).toBe(13);
+});
+
+test('a draft survives leaving and a reload', async ({ page, member: _member }) => {
+  await page.goto('/builder');
+  await fillAllButDuration(page, 'Half Done');
+  await getButton(page, 'Go back').click();
+
+  await page.goto('/library');
+  await getButton(page, 'New workout').click();
+
+  await expect(getInput(page, 'Name')).toHaveValue('Half Done');
+  await expectRows(page, ['Push-Up']);
+  await expect(getRadio(page, 'Beginner')).toBeChecked();
+});
+
+test('Make a copy asks before it replaces a draft', async ({ page, member }) => {
+  await openEditor(page, member);
+  await getInput(page, 'Description').fill('Not saved yet');
+  await getButton(page, 'Go back').click();
+
+  await getButton(page, 'Make a copy').click();
+  await getButton(page, 'Discard draft').click();
+
+  await expect(getInput(page, 'Name')).toHaveValue('Push Day 2');
+  await expectRows(page, ['Barbell Bench Press', 'Push-Up']);
+});
+
+test('renaming to a taken name in another case changes nothing', async ({ page, member }) => {
+  await postWorkout(member, { name: 'Legs' });
+  const workout = await openEditor(page, member);
+
+  await getInput(page, 'Name').fill('LEGS ');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('alert')).toHaveText('You already have a workout with this name');
+  expect(await member.api.getWorkout(workout.id)).toEqual(workout);
+});
+
+test('deleting a workout asks first', async ({ page, member }) => {
+  const { id } = await openEditor(page, member);
+
+  await getButton(page, 'Delete workout').click();
+  await getButton(page.getByRole('dialog'), 'Delete').click();
+
+  await expect(getText(page, 'Save or create a workout to see it here')).toBeVisible();
+  await expect
+    .poll(() => member.api.getWorkout(id).catch((error: unknown) => error))
+    .toMatchObject({ failure: { code: 'notFound' } });
+});
+
+test('a public workout on a private profile offers the profile switch', async ({
+  page,
+  member,
+}) => {
+  const { id } = await openEditor(page, member);
+
+  await page.getByRole('switch', { name: 'Public workout' }).click();
+  await expect(getText(page, /nobody will find this workout yet/)).toBeVisible();
+  await getButton(page, 'Make profile public').click();
+  await getButton(page, 'Make public').click();
+  await getButton(page, 'Save').click();
+
+  await expect.poll(() => member.api.getWorkout(id)).toMatchObject({ isPublic: true });
+});
+
+test('a member is warned before an edit ends the featuring', async ({ page, backend, member }) => {
+  const trainer = await backend.createMember('coach', { isTrainer: true });
+  await member.api.updateMe({ isPublic: true });
+  const { id } = await openEditor(page, member, { visibility: 'public' });
+  await trainer.api.setFeatured(id, true);
+  await page.reload();
+  await expect(getText(page, /it stops being featured/)).toBeVisible();
+
+  await getButton(page, 'Increase Sets of Push-Up').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Save anyway').click();
+
+  await expect.poll(() => member.api.getWorkout(id)).toMatchObject({ featured: false });
+});

@@ -1,0 +1,106 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { expectRows, getRowCards, openEditor } from './support/builderSteps';
+import { expect, test } from './support/fixtures';
+import { expectNoAxeViolations, getButton, getInput } from './support/steps';
+
+const BENCH_PRESS = { exerciseId: 'barbell-bench-press', sets: 5, reps: 5 };
+const PUSH_UP = { exerciseId: 'push-up', sets: 2, reps: 20 };
+const PLANK = { exerciseId: 'plank', sets: 3, reps: 10 };
+const THREE_ROWS = { items: [BENCH_PRESS, PUSH_UP, PLANK] };
+const TOUCH_MOVE_COUNT = 12;
+
+test.use({ hasTouch: true });
+
+/** Moves a finger from the centre of `target` by the given distance, one step per frame. */
+async function dragFinger(page: Page, target: Locator, deltaX: number, deltaY: number) {
+  await target.tap({ trial: true });
+  const start = await target.evaluate((element) => {
+    element.scrollIntoView({ block: 'center' });
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2 };
+  });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+  for (let step = 1; step <= TOUCH_MOVE_COUNT; step += 1) {
+    const progress = (step / TOUCH_MOVE_COUNT) ** 2;
+    const point = { x: start.x + deltaX * progress, y: start.y + deltaY * progress };
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+async function chooseRowOption(page: Page, exerciseName: string, option: string) {
+  await getButton(page, `Options for ${exerciseName}`).click();
+  await getButton(page.getByRole('dialog'), option).click();
+}
+
+test('a dragged order holds after a save and a reload', async ({ page, member }) => {
+  const { id } = await openEditor(page, member, THREE_ROWS);
+
+  await dragFinger(page, page.getByTestId('drag-handle').first(), 0, 150);
+  await expectRows(page, ['Push-Up', 'Barbell Bench Press', 'Plank']);
+  await getButton(page, 'Save').click();
+  await expect
+    .poll(() => member.api.getWorkout(id))
+    .toMatchObject({ items: [PUSH_UP, BENCH_PRESS, PLANK] });
+  await page.reload();
+  await getButton(page, 'Edit').click();
+
+  await expectRows(page, ['Push-Up', 'Barbell Bench Press', 'Plank']);
+});
+
+test('Undo puts a swiped row back as it was', async ({ page, member }) => {
+  await openEditor(page, member, THREE_ROWS);
+
+  await dragFinger(page, getRowCards(page).nth(1), -150, 0);
+  await expectRows(page, ['Barbell Bench Press', 'Plank']);
+  await getButton(page, 'Undo').click();
+
+  await expectRows(page, ['Barbell Bench Press', 'Push-Up', 'Plank']);
+  await expect(getInput(page, 'Reps of Push-Up')).toHaveValue('20');
+});
+
+test('removing a row leaves the others their sets and reps', async ({ page, member }) => {
+  const { id } = await openEditor(page, member, THREE_ROWS);
+
+  await getButton(page, 'Options for Push-Up').click();
+  await expect(getButton(page, 'Remove')).toBeInViewport();
+  await expectNoAxeViolations(page);
+  await getButton(page, 'Remove').click();
+  await getButton(page, 'Save').click();
+
+  await expect.poll(() => member.api.getWorkout(id)).toMatchObject({ items: [BENCH_PRESS, PLANK] });
+});
+
+test("a row's menu moves, replaces and duplicates it", async ({ page, member }) => {
+  const { id } = await openEditor(page, member, THREE_ROWS);
+
+  await chooseRowOption(page, 'Plank', 'Move up');
+  await chooseRowOption(page, 'Barbell Bench Press', 'Replace');
+  await getButton(page, 'Use Dumbbell Bench Press').click();
+  await chooseRowOption(page, 'Push-Up', 'Duplicate');
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() => member.api.getWorkout(id))
+    .toMatchObject({
+      items: [{ ...BENCH_PRESS, exerciseId: 'dumbbell-bench-press' }, PLANK, PUSH_UP, PUSH_UP],
+    });
+});
+
+test('typed reps and a stepped hold are saved as shown', async ({ page, member }) => {
+  const { id } = await openEditor(page, member, THREE_ROWS);
+
+  await getInput(page, 'Reps of Push-Up').clear();
+  await page.keyboard.type('12');
+  await getButton(page, 'Increase Seconds of Plank').click();
+
+  await expect(getInput(page, 'Reps of Push-Up')).toHaveValue('12');
+  await expect(getInput(page, 'Seconds of Plank')).toHaveValue('45');
+  await getButton(page, 'Save').click();
+  await expect
+    .poll(() => member.api.getWorkout(id))
+    .toMatchObject({ items: [BENCH_PRESS, { ...PUSH_UP, reps: 12 }, { ...PLANK, reps: 15 }] });
+});
