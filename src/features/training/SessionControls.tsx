@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useIsKeyboardVisible } from '@/components/ui/useIsKeyboardVisible';
+import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
 import {
   type ActiveRow,
   type ActiveSession,
@@ -14,7 +15,6 @@ import {
 import { SPACE } from '@/theme/tokens';
 
 import { RestCountdown } from './RestCountdown';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useSessionEdits } from './useSessionEdits';
 
 type SessionControlsProps = { session: ActiveSession; row: ActiveRow; onFinish: () => void };

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
 import type { Exercise } from '@/domain/exercises/exercise';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import { SetRepsStepper } from './SetRepsStepper';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useSessionEdits } from './useSessionEdits';
 
 type SetRowProps = { setIndex: number; reps: number; isDone: boolean; exercise?: Exercise };

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /**
  * Makes a control ignore the second tap of a double tap. Call `blockTouches` when it is pressed and
