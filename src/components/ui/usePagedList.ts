@@ -8,7 +8,6 @@ export type InfiniteQuery = {
   error?: RemoteError;
   isFetching: boolean;
   hasNextPage: boolean;
-  isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
   fetchNextPage(): unknown;
   refetch(options: { refetchCachedPages: boolean }): Promise<unknown>;
@@ -21,7 +20,7 @@ export function usePagedList(query: InfiniteQuery) {
   const isOffline = useAppSelector(selectIsOffline);
   const [refreshing, setRefreshing] = useState(false);
   const { isFetching, hasNextPage, isFetchNextPageError } = query;
-  const failure = query.error && toActionFailure(query.error);
+  const failure = query.error && !isFetching ? toActionFailure(query.error) : undefined;
 
   /** Fetches the first page alone, however many pages are loaded. */
   async function refreshList() {
@@ -51,7 +50,7 @@ export function usePagedList(query: InfiniteQuery) {
 
   return {
     /** The failure of the first page or of a refresh. */
-    failure: isFetchNextPageError || query.isFetchingNextPage ? undefined : failure,
+    failure: isFetchNextPageError ? undefined : failure,
     nextPageFailure: isFetchNextPageError ? failure : undefined,
     hasNextPage,
     isFetching,

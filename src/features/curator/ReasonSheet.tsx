@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
@@ -83,11 +83,13 @@ function ReasonForm({
                 style={styles.option}
               >
                 <Icon
-                  icon={isSelected ? CircleDot : Circle}
+                  icon={isSelected ? CircleCheck : Circle}
                   size={22}
                   color={isSelected ? 'accentText' : 'outline'}
                 />
-                <Text style={styles.label}>{REPORT_REASON_NAMES[reason]}</Text>
+                <Text variant={isSelected ? 'bodyStrong' : 'body'} style={styles.label}>
+                  {REPORT_REASON_NAMES[reason]}
+                </Text>
               </Touchable>
             );
           })}

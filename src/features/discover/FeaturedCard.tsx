@@ -7,14 +7,16 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useOpenWorkout } from '@/components/workout/useOpenWorkout';
 import { WorkoutCover } from '@/components/workout/WorkoutCover';
 import { WorkoutStatusBadge } from '@/components/workout/WorkoutStatusBadge';
-import { DIFFICULTY_NAMES, formatEquipmentList, formatMinutes, GOAL_NAMES } from '@/domain/labels';
 import type { Workout } from '@/domain/workouts/workout';
 import { TileAuthor } from '@/features/workout/TileAuthor';
 import { TileSaveButton } from '@/features/workout/TileSaveButton';
+import { TileTags } from '@/features/workout/TileTags';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
 export const FEATURED_CARD_HEIGHT = 236;
+const FIGURE_AREA_HEIGHT = 208;
+const MIN_LARGE_NAME_WIDTH = 300;
 
 /** The text lies on the cover: beside the body figure, or on a gradient over the photo. */
 export const FeaturedCard = memo(function FeaturedCard({
@@ -32,7 +34,7 @@ export const FeaturedCard = memo(function FeaturedCard({
       <Touchable onPress={() => openWorkout(workout)} style={styles.fill}>
         <WorkoutCover
           workout={workout}
-          height={208}
+          height={FIGURE_AREA_HEIGHT}
           radius={RADIUS.sheet}
           sides="best"
           style={styles.cover}
@@ -41,18 +43,16 @@ export const FeaturedCard = memo(function FeaturedCard({
           <View style={styles.content}>
             <WorkoutStatusBadge workout={workout} />
             <View style={styles.summary}>
-              <Text variant="title" color={color} numberOfLines={3} style={styles.name}>
+              <Text
+                variant="heading"
+                color={color}
+                numberOfLines={3}
+                style={width >= MIN_LARGE_NAME_WIDTH && styles.largeName}
+              >
                 {workout.name}
               </Text>
+              <TileTags workout={workout} color={color} secondaryColor={color} />
               <TileAuthor workout={workout} color={color} />
-              <View>
-                <Text variant="detail" color={color}>
-                  {formatMinutes(workout.durationMin)} · {GOAL_NAMES[workout.goal]}
-                </Text>
-                <Text variant="detail" color={color} numberOfLines={1}>
-                  {DIFFICULTY_NAMES[workout.difficulty]} · {formatEquipmentList(workout.equipment)}
-                </Text>
-              </View>
             </View>
           </View>
         </WorkoutCover>
@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.lg,
   },
   summary: { gap: 6 },
-  name: { fontSize: 24, lineHeight: 28 },
+  largeName: { fontSize: 24, letterSpacing: -0.4, lineHeight: 28 },
 });

@@ -33,5 +33,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     maxWidth: '100%',
     minHeight: SIZE.touchTarget,
+    paddingVertical: SPACE.sm,
+    rowGap: SPACE.xs,
   },
 });

@@ -6,34 +6,30 @@ import { Text } from '@/components/ui/Text';
 import { MuscleFigure } from '@/components/workout/MuscleFigure';
 import { formatMuscleGroups } from '@/domain/labels';
 import { MUSCLE_GROUP_VALUES, type MuscleGroup } from '@/domain/tags';
+import { listMainMuscleGroups, lookUpExercises } from '@/domain/workouts/deriveTags';
 import type { Workout } from '@/domain/workouts/workout';
 import { selectExercisesById } from '@/state/catalogue';
 import { useAppSelector } from '@/state/hooks';
 import { SPACE } from '@/theme/tokens';
 
-/** The body figure with the tagged muscle groups lit, and the rows' other groups dimmed. */
+/** The body figure with each exercise's main muscle group lit, and its other groups dimmed. */
 export function MusclesWorked({ workout }: { workout: Workout }) {
   const exercisesById = useAppSelector(selectExercisesById);
-  const trainedGroups = workout.items.flatMap(
-    ({ exerciseId }) => exercisesById.get(exerciseId)?.muscleGroups ?? [],
-  );
+  const exercises = lookUpExercises(workout.items, exercisesById);
+  // The tag stands in until the catalogue has been downloaded.
+  const mainGroups = exercises.length > 0 ? listMainMuscleGroups(exercises) : workout.muscleGroups;
+  const trainedGroups = exercises.flatMap(({ muscleGroups }) => muscleGroups);
   const secondaryGroups = MUSCLE_GROUP_VALUES.filter(
-    (group) => trainedGroups.includes(group) && !workout.muscleGroups.includes(group),
+    (group) => trainedGroups.includes(group) && !mainGroups.includes(group),
   );
 
   return (
     <Section title="Muscles worked">
       <Card style={styles.card}>
-        <MuscleFigure
-          mainGroups={workout.muscleGroups}
-          secondaryGroups={secondaryGroups}
-          height={150}
-        />
+        <MuscleFigure mainGroups={mainGroups} secondaryGroups={secondaryGroups} height={150} />
         <View style={styles.legend}>
-          <LegendEntry label="Focus" groups={workout.muscleGroups} />
-          {secondaryGroups.length > 0 && (
-            <LegendEntry label="Also works" groups={secondaryGroups} />
-          )}
+          <LegendEntry label="Mainly" groups={mainGroups} />
+          {secondaryGroups.length > 0 && <LegendEntry label="Also" groups={secondaryGroups} />}
         </View>
       </Card>
     </Section>

@@ -8,6 +8,9 @@ import type { WorkoutTags } from '@/domain/tags';
 import type { Workout } from '@/domain/workouts/workout';
 import { SPACE } from '@/theme/tokens';
 
+/** Moves the body figure down, clear of the cover's badge. */
+const BADGE_CLEARANCE = 28;
+
 type WorkoutHeaderProps = {
   workout: WorkoutTags & Pick<Workout, 'id' | 'name' | 'description' | 'photoPath'>;
   coverHeight?: number;
@@ -26,7 +29,17 @@ export function WorkoutHeader({
 }: WorkoutHeaderProps) {
   return (
     <View style={styles.header}>
-      <WorkoutCover workout={workout} height={coverHeight} photoSize="full">
+      <WorkoutCover
+        workout={workout}
+        height={coverHeight}
+        photoSize="full"
+        style={
+          Boolean(coverBadge) && {
+            height: coverHeight + BADGE_CLEARANCE,
+            paddingTop: BADGE_CLEARANCE,
+          }
+        }
+      >
         <View style={styles.coverBadge}>{coverBadge}</View>
       </WorkoutCover>
       <View style={styles.title}>

@@ -57,7 +57,9 @@ export function WorkoutScreen() {
       <ScreenScrollView>
         <WorkoutHeader
           workout={workout}
-          coverBadge={<WorkoutStatusBadge workout={workout} />}
+          coverBadge={
+            (workout.featured || !workout.isPublic) && <WorkoutStatusBadge workout={workout} />
+          }
           byline={<Byline workout={workout} />}
         />
         <VisibilityNotice workout={workout} viewer={viewer} />

@@ -6,19 +6,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useOpenWorkout } from '@/components/workout/useOpenWorkout';
 import { WorkoutCover } from '@/components/workout/WorkoutCover';
 import { WorkoutStatusBadge } from '@/components/workout/WorkoutStatusBadge';
-import {
-  DIFFICULTY_NAMES,
-  formatEquipmentList,
-  formatMinutes,
-  formatMuscleGroups,
-  GOAL_NAMES,
-} from '@/domain/labels';
 import type { Workout } from '@/domain/workouts/workout';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SPACE } from '@/theme/tokens';
 
 import { TileAuthor } from './TileAuthor';
 import { TileSaveButton } from './TileSaveButton';
+import { TileTags } from './TileTags';
 
 const COVER_HEIGHT = 148;
 
@@ -40,17 +34,9 @@ export const WorkoutTile = memo(function WorkoutTile({ workout }: { workout: Wor
           <Text variant="bodyStrong" numberOfLines={2}>
             {workout.name}
           </Text>
-          <TileAuthor workout={workout} color="accentText" />
-          <View style={styles.tags}>
-            <Text variant="label">
-              {formatMinutes(workout.durationMin)} · {GOAL_NAMES[workout.goal]}
-            </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {formatMuscleGroups(workout.muscleGroups)}
-            </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {DIFFICULTY_NAMES[workout.difficulty]} · {formatEquipmentList(workout.equipment)}
-            </Text>
+          <TileTags workout={workout} color="text" secondaryColor="textSecondary" />
+          <View style={styles.author}>
+            <TileAuthor workout={workout} color="accentText" />
           </View>
         </View>
       </Touchable>
@@ -71,6 +57,6 @@ const useStyles = createStylesHook((palette) => ({
     overflow: 'hidden',
   },
   status: { bottom: SPACE.sm, left: SPACE.sm, position: 'absolute' },
-  body: { flexGrow: 1, gap: 2, padding: SPACE.md },
-  tags: { gap: 2, marginTop: 'auto', paddingTop: 6 },
+  body: { flexGrow: 1, gap: SPACE.xs, padding: SPACE.md },
+  author: { marginTop: 'auto', paddingTop: SPACE.xs },
 }));
