@@ -1,13 +1,18 @@
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
+import { useAppDispatch } from '@/state/hooks';
 import { refreshAccount } from '@/state/sync';
 
 import { useRunAction } from './useRunAction';
 
-/** Returns the props of a pull-to-refresh that syncs the member's own data. */
+/** Syncs the member's own data whenever the screen gains focus, and returns pull-to-refresh props. */
 export function useAccountRefresh() {
+  const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const [refreshing, setRefreshing] = useState(false);
+
+  useFocusEffect(useCallback(() => void dispatch(refreshAccount()), [dispatch]));
 
   async function onRefresh() {
     setRefreshing(true);
