@@ -26,6 +26,8 @@ export function DiscoverScreen() {
   const [searchText, setSearchText] = useState('');
   // Keys the search field, so that clearing the filters empties it too.
   const [clearCount, setClearCount] = useState(0);
+  // Keys the grid: until a scroll to the top is reported, the old offset would load more pages.
+  const [refreshCount, setRefreshCount] = useState(0);
   const list = useDiscoverList(filters, searchText);
   const hasWorkouts = list.workouts.length > 0;
 
@@ -40,7 +42,7 @@ export function DiscoverScreen() {
   }
 
   function refreshFromTop() {
-    gridRef.current?.scrollToTop();
+    setRefreshCount(refreshCount + 1);
     void list.listProps.onRefresh();
   }
 
@@ -65,6 +67,7 @@ export function DiscoverScreen() {
     >
       <DiscoverSearch key={clearCount} onSearch={setSearchText} />
       <WorkoutGrid
+        key={refreshCount}
         ref={gridRef}
         data={list.workouts}
         {...list.listProps}
