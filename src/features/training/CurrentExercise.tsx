@@ -6,15 +6,16 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { ExerciseThumbnail } from '@/components/workout/ExerciseThumbnail';
 import { getExerciseName } from '@/domain/exercises/exercise';
 import { formatMuscleGroups } from '@/domain/labels';
-import type { ActiveRow } from '@/domain/training/activeSession';
 import { selectExercisesById } from '@/state/catalogue';
 import { useAppSelector } from '@/state/hooks';
 import { SPACE } from '@/theme/tokens';
 
+import { useDisplayedSession } from './DisplayedSessionContext';
 import { ExerciseInstructions } from './ExerciseInstructions';
 import { SetRow } from './SetRow';
 
-export function CurrentExercise({ row }: { row: ActiveRow }) {
+export function CurrentExercise() {
+  const { row } = useDisplayedSession();
   const exercisesById = useAppSelector(selectExercisesById);
   const exercise = exercisesById.get(row.exerciseId);
   const exerciseName = getExerciseName(row.exerciseId, exercisesById);

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { formatCountdown, getRestSecondsLeft } from '@/domain/training/rest';
 import { SIZE, SPACE } from '@/theme/tokens';
 
+import { useDisplayedSession } from './DisplayedSessionContext';
 import { useSessionEdits } from './useSessionEdits';
 
 const POLL_INTERVAL_MS = 250;
@@ -41,13 +42,12 @@ function useRestSecondsLeft(restStartedAt: number | null): number {
   return useSyncExternalStore(subscribeToClock, getSecondsLeft);
 }
 
-type RestCountdownProps = { restStartedAt: number | null; idleMessage: string };
-
 /** Has the same height with and without a rest, so that no control moves when one starts. */
-export function RestCountdown({ restStartedAt, idleMessage }: RestCountdownProps) {
+export function RestCountdown({ idleMessage }: { idleMessage: string }) {
+  const { session } = useDisplayedSession();
   const { fontScale } = useWindowDimensions();
   const { endRest } = useSessionEdits();
-  const secondsLeft = useRestSecondsLeft(restStartedAt);
+  const secondsLeft = useRestSecondsLeft(session.restStartedAt);
 
   return (
     <View style={[styles.container, { height: SIZE.control * Math.max(1, fontScale) }]}>

@@ -5,22 +5,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { useIsKeyboardVisible } from '@/components/ui/useIsKeyboardVisible';
 import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
-import {
-  type ActiveRow,
-  type ActiveSession,
-  findUnfinishedRowIndex,
-} from '@/domain/training/activeSession';
+import { useIsKeyboardVisible } from '@/components/ui/useIsKeyboardVisible';
+import { findUnfinishedRowIndex } from '@/domain/training/activeSession';
 import { SPACE } from '@/theme/tokens';
 
+import { useDisplayedSession } from './DisplayedSessionContext';
 import { RestCountdown } from './RestCountdown';
 import { useSessionEdits } from './useSessionEdits';
 
-type SessionControlsProps = { session: ActiveSession; row: ActiveRow; onFinish: () => void };
-
 /** Ticks the next set, so that a whole workout is logged without moving the thumb. */
-function NextStepButton({ session, row, onFinish }: SessionControlsProps) {
+function NextStepButton({ onFinish }: { onFinish: () => void }) {
+  const { session, row } = useDisplayedSession();
   const { tickSet, moveToRow } = useSessionEdits();
   // This button appears where Start was, so a double tap on Start would tick a set.
   const { guardStyle, blockTouches } = useDoubleTapGuard({ isInitiallyBlocked: true });
@@ -47,18 +43,27 @@ function NextStepButton({ session, row, onFinish }: SessionControlsProps) {
   );
 }
 
-export function SessionControls({ session, row, onFinish }: SessionControlsProps) {
+type SessionControlsProps = {
+  rowIndex: number;
+  rowCount: number;
+  hasSetsLeft: boolean;
+  onFinish: () => void;
+};
+
+export function SessionControls({
+  rowIndex,
+  rowCount,
+  hasSetsLeft,
+  onFinish,
+}: SessionControlsProps) {
   const { moveToRow } = useSessionEdits();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { rows, rowIndex, restStartedAt } = session;
-  const hasSetsLeft = findUnfinishedRowIndex(session) !== null;
 
   return (
     <>
       {/* Leaves room for the edited set above the keyboard of a small phone. */}
       {!isKeyboardVisible && (
         <RestCountdown
-          restStartedAt={restStartedAt}
           idleMessage={hasSetsLeft ? 'Ready when you are' : 'All sets done. Nice work!'}
         />
       )}
@@ -70,12 +75,12 @@ export function SessionControls({ session, row, onFinish }: SessionControlsProps
           disabled={rowIndex === 0}
           onPress={() => moveToRow(rowIndex - 1)}
         />
-        <NextStepButton session={session} row={row} onFinish={onFinish} />
+        <NextStepButton onFinish={onFinish} />
         <IconButton
           icon={ChevronRight}
           label="Next exercise"
           variant="surface"
-          disabled={rowIndex === rows.length - 1}
+          disabled={rowIndex === rowCount - 1}
           onPress={() => moveToRow(rowIndex + 1)}
         />
       </View>

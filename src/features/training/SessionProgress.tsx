@@ -1,24 +1,35 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { type ActiveSession, countSets, formatSetProgress } from '@/domain/training/activeSession';
+import { type ActiveRow, countSets, formatSetProgress } from '@/domain/training/activeSession';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { CONTENT_COLUMN, RADIUS, SPACE } from '@/theme/tokens';
 
+import { useDisplayedSession } from './DisplayedSessionContext';
+
+type RowBarProps = { row: ActiveRow; isCurrent: boolean };
+
+const RowBar = memo(function RowBar({ row, isCurrent }: RowBarProps) {
+  const styles = useStyles();
+  const { doneCount, totalCount } = countSets([row]);
+  return (
+    <View style={[styles.track, isCurrent && styles.currentTrack]}>
+      <View style={[styles.fill, { width: `${(100 * doneCount) / totalCount}%` }]} />
+    </View>
+  );
+});
+
 /** One bar for each exercise, filled by its ticked sets. */
-export function SessionProgress({ session: { rows, rowIndex } }: { session: ActiveSession }) {
+export function SessionProgress() {
+  const { rows, rowIndex } = useDisplayedSession().session;
   const styles = useStyles();
   return (
     <View style={styles.container}>
       <View aria-hidden style={styles.bars}>
-        {rows.map((row, index) => {
-          const { doneCount, totalCount } = countSets([row]);
-          return (
-            <View key={index} style={[styles.track, index === rowIndex && styles.currentTrack]}>
-              <View style={[styles.fill, { width: `${(100 * doneCount) / totalCount}%` }]} />
-            </View>
-          );
-        })}
+        {rows.map((row, index) => (
+          <RowBar key={index} row={row} isCurrent={index === rowIndex} />
+        ))}
       </View>
       <View style={styles.labels}>
         <Text variant="label" color="textSecondary">

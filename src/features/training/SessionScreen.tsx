@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { router, useIsFocused } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -13,6 +13,7 @@ import { useAppSelector } from '@/state/hooks';
 
 import { activeSessionDocument } from './activeSessionDocument';
 import { CurrentExercise } from './CurrentExercise';
+import { DisplayedSessionContext } from './DisplayedSessionContext';
 import { SessionControls } from './SessionControls';
 import { SessionProgress } from './SessionProgress';
 import { useEndSession } from './useEndSession';
@@ -22,16 +23,57 @@ function WakeLock() {
   return null;
 }
 
-export function SessionScreen() {
+type SessionFrameProps = {
+  workoutName: string;
+  rowIndex: number;
+  rowCount: number;
+  hasSetsLeft: boolean;
+  onFinish: () => void;
+  onAbandon: () => void;
+};
+
+const SessionFrame = memo(function SessionFrame({
+  workoutName,
+  rowIndex,
+  rowCount,
+  hasSetsLeft,
+  onFinish,
+  onAbandon,
+}: SessionFrameProps) {
   const isFocused = useIsFocused();
-  const { endedSession, finishSession, abandonSession } = useEndSession();
-  const session = useAppSelector(activeSessionDocument.selectValue) ?? endedSession;
-  const row = session?.rows[session.rowIndex];
   const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [session?.rowIndex]);
+  }, [rowIndex]);
+
+  return (
+    <Screen
+      title={workoutName}
+      titleActions={hasSetsLeft && <Button variant="secondary" label="Finish" onPress={onFinish} />}
+      footer={
+        <SessionControls
+          rowIndex={rowIndex}
+          rowCount={rowCount}
+          hasSetsLeft={hasSetsLeft}
+          onFinish={onFinish}
+        />
+      }
+    >
+      {isFocused && <WakeLock />}
+      <SessionProgress />
+      <ScreenScrollView ref={scrollViewRef}>
+        <CurrentExercise />
+        <Button variant="danger" label="Abandon" onPress={onAbandon} />
+      </ScreenScrollView>
+    </Screen>
+  );
+});
+
+export function SessionScreen() {
+  const { endedSession, finishSession, abandonSession } = useEndSession();
+  const session = useAppSelector(activeSessionDocument.selectValue) ?? endedSession;
+  const row = session?.rows[session.rowIndex];
 
   if (!session || !row) {
     return (
@@ -47,21 +89,16 @@ export function SessionScreen() {
     );
   }
 
-  const hasSetsLeft = findUnfinishedRowIndex(session) !== null;
   return (
-    <Screen
-      title={session.workoutName}
-      titleActions={
-        hasSetsLeft && <Button variant="secondary" label="Finish" onPress={finishSession} />
-      }
-      footer={<SessionControls session={session} row={row} onFinish={finishSession} />}
-    >
-      {isFocused && <WakeLock />}
-      <SessionProgress session={session} />
-      <ScreenScrollView ref={scrollViewRef} keyboardDismissMode="on-drag">
-        <CurrentExercise row={row} />
-        <Button variant="danger" label="Abandon" onPress={abandonSession} />
-      </ScreenScrollView>
-    </Screen>
+    <DisplayedSessionContext value={{ session, row }}>
+      <SessionFrame
+        workoutName={session.workoutName}
+        rowIndex={session.rowIndex}
+        rowCount={session.rows.length}
+        hasSetsLeft={findUnfinishedRowIndex(session) !== null}
+        onFinish={finishSession}
+        onAbandon={abandonSession}
+      />
+    </DisplayedSessionContext>
   );
 }

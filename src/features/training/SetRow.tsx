@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -13,10 +13,13 @@ import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 import { SetRepsStepper } from './SetRepsStepper';
 import { useSessionEdits } from './useSessionEdits';
 
+const MIN_LABEL_WIDTH = 56;
+
 type SetRowProps = { setIndex: number; reps: number; isDone: boolean; exercise?: Exercise };
 
 export const SetRow = memo(function SetRow({ setIndex, reps, isDone, exercise }: SetRowProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { tickSet, untickSet } = useSessionEdits();
   const { guardStyle, blockTouches } = useDoubleTapGuard();
   const isHold = exercise?.isHold ?? false;
@@ -32,7 +35,7 @@ export const SetRow = memo(function SetRow({ setIndex, reps, isDone, exercise }:
 
   return (
     <View style={[styles.row, isDone && styles.doneRow]}>
-      <View style={styles.labels}>
+      <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         <Text variant="bodyStrong">Set {setIndex + 1}</Text>
         <Text variant="caption" color="textSecondary">
           {isHold ? 'Seconds' : 'Reps'}
@@ -57,12 +60,14 @@ const useStyles = createStylesHook((palette) => ({
   row: {
     alignItems: 'center',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: SPACE.sm,
+    justifyContent: 'flex-end',
     padding: SPACE.sm,
     paddingLeft: SPACE.lg,
   },
   doneRow: { backgroundColor: palette.accentSoft },
-  labels: { flex: 1 },
+  labels: { flexGrow: 1 },
   checkbox: {
     alignItems: 'center',
     borderColor: palette.outline,
