@@ -1,6 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Pin from 'lucide-react-native/icons/pin';
 import { memo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useToast } from '@/components/ui/ToastProvider';
@@ -13,6 +14,9 @@ import { useAppDispatch, useAppSelector } from '@/state/hooks';
 
 import { LevelWarning } from './LevelWarning';
 import { toggleRowKept } from './resultThunks';
+
+/** In a narrower window the two buttons stack, to leave room for the exercise's name. */
+const MIN_SIDE_BY_SIDE_WIDTH = 360;
 
 type BuiltItemRowProps = {
   item: WorkoutItem;
@@ -29,6 +33,7 @@ export const BuiltItemRow = memo(function BuiltItemRow({
 }: BuiltItemRowProps) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const { width, fontScale } = useWindowDimensions();
   const exercisesById = useAppSelector(selectExercisesById);
   const exercise = exercisesById.get(item.exerciseId);
   const name = getExerciseName(item.exerciseId, exercisesById);
@@ -42,7 +47,9 @@ export const BuiltItemRow = memo(function BuiltItemRow({
     <WorkoutItemRow
       item={item}
       trailing={
-        <>
+        <View
+          style={{ flexDirection: width / fontScale < MIN_SIDE_BY_SIDE_WIDTH ? 'column' : 'row' }}
+        >
           <IconButton
             icon={Pin}
             label={isKept ? `Stop keeping ${name}` : `Keep ${name}`}
@@ -56,7 +63,7 @@ export const BuiltItemRow = memo(function BuiltItemRow({
             color="textSecondary"
             onPress={() => onSwap(item.exerciseId)}
           />
-        </>
+        </View>
       }
     >
       {exercise && <LevelWarning exercise={exercise} difficulty={difficulty} />}

@@ -38,7 +38,10 @@ export function BuiltResultScreen({ result, savedWorkout, onSave }: BuiltResultS
         workout={workout}
         header={
           <>
-            <WorkoutHeader workout={workout} coverHeight={RESULT_COVER_HEIGHT} />
+            <WorkoutHeader
+              workout={{ ...workout, description: '' }}
+              coverHeight={RESULT_COVER_HEIGHT}
+            />
             {shortfall !== null && <Notice message={shortfall} />}
           </>
         }
@@ -52,6 +55,7 @@ export function BuiltResultScreen({ result, savedWorkout, onSave }: BuiltResultS
             onSwap={openSwapSheet}
           />
         ))}
+        footnote={workout.description}
         saveButton={
           <Button
             label={result.wasSaved ? 'Saved' : 'Save'}

@@ -1,4 +1,4 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Zap from 'lucide-react-native/icons/zap';
 
 import { Button } from '@/components/ui/Button';
 import { useAppSelector } from '@/state/hooks';
@@ -19,7 +19,7 @@ export function GenerateFooter() {
       )}
       <Button
         label="Generate"
-        icon={Sparkles}
+        icon={Zap}
         isLoading={isGenerating}
         onPress={() => void submitRequest()}
       />

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 
 import { RowGroup } from '@/components/ui/Card';
@@ -31,7 +31,7 @@ export function GeneratorShortcuts() {
         <RowGroup>
           {resultName !== undefined && (
             <Row
-              icon={Sparkles}
+              icon={Zap}
               title="Your last result"
               subtitle={resultName}
               hasChevron

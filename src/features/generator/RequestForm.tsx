@@ -1,13 +1,14 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
 import { Segments } from '@/components/ui/Segments';
 import { MuscleGroupChoice } from '@/components/workout/MuscleGroupChoice';
-import { PresetSegments } from '@/components/workout/PresetSegments';
 import { TAG_OPTIONS } from '@/components/workout/tagOptions';
 import { type GeneratorRequest, resolveCatchAll } from '@/domain/generator/request';
-import { EQUIPMENT_PRESETS } from '@/domain/presets';
+import { EQUIPMENT_PRESETS, findPreset, type TagPreset } from '@/domain/presets';
+import type { Equipment } from '@/domain/tags';
 import { useLastTrainedCaptions } from '@/features/calendar/useLastTrainedCaptions';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { SPACE } from '@/theme/tokens';
@@ -30,8 +31,12 @@ function useRequestField<Key extends keyof GeneratorRequest>(key: Key) {
 function MuscleGroupsField() {
   const [muscleGroups, setMuscleGroups] = useRequestField('muscleGroups');
   const captions = useLastTrainedCaptions();
+  const hasHistory = Object.keys(captions).length > 0;
   return (
-    <Field label="Muscle groups">
+    <Field
+      label="Muscle groups"
+      annotation={hasHistory ? 'with when you last trained each' : undefined}
+    >
       <MuscleGroupChoice
         values={muscleGroups}
         captions={captions}
@@ -41,22 +46,45 @@ function MuscleGroupsField() {
   );
 }
 
+const EQUIPMENT_SEGMENTS = [
+  ...EQUIPMENT_PRESETS.map((preset) => ({ value: preset, label: preset.label })),
+  { value: 'custom' as const, label: 'Custom' },
+];
+
 function EquipmentField() {
   const [equipment, setEquipment] = useRequestField('equipment');
+  // Keeps the chips open when a tap on one happens to produce a preset.
+  const [isCustomChosen, setIsCustomChosen] = useState(false);
+  const preset = isCustomChosen ? undefined : findPreset(EQUIPMENT_PRESETS, equipment);
+
+  function handleSegmentChange(segment: TagPreset<Equipment> | 'custom') {
+    setIsCustomChosen(segment === 'custom');
+    if (segment !== 'custom') {
+      setEquipment(segment.values);
+    }
+  }
+
+  function handleChipsChange(values: Equipment[]) {
+    setIsCustomChosen(true);
+    setEquipment(resolveCatchAll(values, 'none'));
+  }
+
   return (
     <Field label="Equipment I have">
-      <PresetSegments
+      <Segments
         label="Equipment presets"
-        presets={EQUIPMENT_PRESETS}
-        values={equipment}
-        onChange={setEquipment}
+        options={EQUIPMENT_SEGMENTS}
+        value={preset ?? 'custom'}
+        onChange={handleSegmentChange}
       />
-      <ChipGroup
-        label="Equipment I have"
-        options={TAG_OPTIONS.equipment}
-        values={equipment}
-        onChange={(values) => setEquipment(resolveCatchAll(values, 'none'))}
-      />
+      {!preset && (
+        <ChipGroup
+          label="Equipment I have"
+          options={TAG_OPTIONS.equipment}
+          values={equipment}
+          onChange={handleChipsChange}
+        />
+      )}
     </Field>
   );
 }
@@ -82,9 +110,9 @@ export function RequestForm() {
     <View style={styles.form}>
       <RequestSummary />
       <MuscleGroupsField />
-      <SingleTagField tagKey="goal" label="Goal" />
-      <SingleTagField tagKey="durationMin" label="Duration" />
       <EquipmentField />
+      <SingleTagField tagKey="durationMin" label="Duration" />
+      <SingleTagField tagKey="goal" label="Goal" />
       <SingleTagField tagKey="difficulty" label="Difficulty" />
     </View>
   );

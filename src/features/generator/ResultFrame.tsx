@@ -1,4 +1,3 @@
-import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -20,13 +19,15 @@ import { RegenerateButton } from './RegenerateButton';
 
 export const RESULT_TITLE = 'Your workout';
 /** Lower than on Workout detail, so that the first exercises show without scrolling. */
-export const RESULT_COVER_HEIGHT = 104;
+export const RESULT_COVER_HEIGHT = 120;
 
 type ResultFrameProps = {
   result: GeneratorResult;
   workout: StartableWorkout;
   header: ReactNode;
   rows: ReactNode;
+  /** Text under the rows. */
+  footnote?: string;
   saveButton: ReactNode;
   onCustomise: () => void;
 };
@@ -37,6 +38,7 @@ export function ResultFrame({
   workout,
   header,
   rows,
+  footnote,
   saveButton,
   onCustomise,
 }: ResultFrameProps) {
@@ -50,7 +52,7 @@ export function ResultFrame({
         <ButtonRow>
           <RegenerateButton result={result} variant="secondary" />
           {saveButton}
-          <Button label="Start" icon={Play} onPress={() => void startWorkout(workout)} />
+          <Button label="Start" onPress={() => void startWorkout(workout)} />
         </ButtonRow>
       }
     >
@@ -67,6 +69,11 @@ export function ResultFrame({
           }
         >
           <RowGroup>{rows}</RowGroup>
+          {footnote !== undefined && (
+            <Text variant="detail" color="textSecondary">
+              {footnote}
+            </Text>
+          )}
         </Section>
         <NearMissSection request={result.request} />
       </ScreenScrollView>

@@ -2,6 +2,7 @@ import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'react-redux';
 
+import { useToast } from '@/components/ui/ToastProvider';
 import type { GeneratorRequest } from '@/domain/generator/request';
 import { useAppDispatch } from '@/state/hooks';
 import type { RootState } from '@/state/store';
@@ -18,11 +19,14 @@ export type FailedGeneration = {
 export function useGenerate() {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
+  const showToast = useToast();
   const navigation = useNavigation();
   const [isGenerating, setIsGenerating] = useState(false);
   const [failedGeneration, setFailedGeneration] = useState<FailedGeneration | null>(null);
 
   async function submitRequest() {
+    // A toast about the last result would be misread as one about the new result.
+    showToast(null);
     setFailedGeneration(null);
     setIsGenerating(true);
     const inputsOutcome = await dispatch(ensureGeneratorInputs());
