@@ -65,9 +65,9 @@ export function DiscoverScreen() {
         </>
       }
     >
-      <DiscoverSearch key={clearCount} onSearch={setSearchText} />
+      <DiscoverSearch key={`search-${clearCount}`} onSearch={setSearchText} />
       <WorkoutGrid
-        key={refreshCount}
+        key={`grid-${refreshCount}`}
         ref={gridRef}
         data={list.workouts}
         {...list.listProps}
