@@ -7,6 +7,9 @@ export const SERVER_LIMITS = {
   maxSavesPerMember: 5000,
   maxSyncedFeatured: 200,
   maxSyncedShares: 100,
-  /** A sync response takes no further partition once it holds this many records. */
-  syncRecordBudget: 500,
+  /**
+   * A sync response takes no further partition once it holds this many records. It must exceed
+   * `maxSyncedFeatured`, whose counts may change between any two calls.
+   */
+  syncRecordBudget: 300,
 } as const;

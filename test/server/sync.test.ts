@@ -198,7 +198,7 @@ describe('with 500 saves and 2,500 sessions', async () => {
     );
 
     expect(recordCounts.reduce((sum, count) => sum + count)).toBe(3000);
-    expect(Math.max(...recordCounts)).toBeLessThan(600);
+    expect(Math.max(...recordCounts)).toBeLessThan(400);
   });
 
   it('sends the session months last, newest first', async () => {

@@ -32,6 +32,8 @@ import {
 import { REPORT_REASON_VALUES } from '../../../src/domain/workouts/report';
 import { WORKOUT_LIMITS, type WorkoutItem } from '../../../src/domain/workouts/workout';
 import { requireItemRange, requireOneOf, requireRange, requireSubset } from './constraints';
+import { defineDiscoverIndexes } from './discoverIndexes';
+import { MASKED_EQUIPMENT, toMaskExpression } from './tagMasks';
 
 const { minNameLength, maxNameLength, maxDescriptionLength, maxItems, maxSets, maxReps } =
   WORKOUT_LIMITS;
@@ -120,6 +122,12 @@ export const workouts = pgTable(
     muscleGroups: text().array().$type<MuscleGroup[]>().notNull(),
     durationMin: smallint().$type<DurationMin>().notNull(),
     equipment: text().array().$type<Equipment[]>().notNull(),
+    muscleGroupMask: integer()
+      .notNull()
+      .generatedAlwaysAs(toMaskExpression('muscle_groups', MUSCLE_GROUP_VALUES)),
+    equipmentMask: integer()
+      .notNull()
+      .generatedAlwaysAs(toMaskExpression('equipment', MASKED_EQUIPMENT)),
     visibility: text({ enum: ['private', 'public'] }).notNull(),
     hiddenReason: text({ enum: REPORT_REASON_VALUES }),
     /** Effective visibility: the SQL form of the domain's `isEffectivelyPublic`. */
@@ -141,15 +149,7 @@ export const workouts = pgTable(
       .onUpdate('cascade')
       .onDelete('cascade'),
     unique('workouts_name_unique').on(table.ownerUid, table.nameLower),
-    index('workouts_public_by_rank')
-      .on(table.saveCount, table.createdAt, table.id)
-      .where(sql`is_public`),
-    index('workouts_featured_by_rank')
-      .on(table.saveCount, table.createdAt, table.id)
-      .where(sql`is_public and featured`),
-    index('workouts_public_by_trigram')
-      .using('gin', table.searchKey.op('gin_trgm_ops'))
-      .where(sql`is_public`),
+    ...defineDiscoverIndexes(table),
     index('workouts_hidden')
       .on(table.id)
       .where(sql`hidden_reason is not null`),

@@ -1,19 +1,31 @@
-import { and, arrayContained, arrayOverlaps, inArray, like, type SQL } from 'drizzle-orm';
+import { and, type Column, inArray, like, type SQL, sql } from 'drizzle-orm';
 import * as v from 'valibot';
 
+import { countFilterValues, type TagFilters } from '../../../src/domain/filters';
 import {
+  DIFFICULTY_VALUES,
   DifficultySchema,
+  DURATION_VALUES,
   DurationSchema,
   EquipmentSchema,
+  GOAL_VALUES,
   GoalSchema,
+  MUSCLE_GROUP_VALUES,
   MuscleGroupSchema,
 } from '../../../src/domain/tags';
-import { checkCodePointCount, createTextSchema, toSearchKey } from '../../../src/domain/text';
+import {
+  checkCodePointCount,
+  createTextSchema,
+  toSearchKey,
+  truncateCodePoints,
+} from '../../../src/domain/text';
 import { workouts } from '../db/schema';
+import { listSubmasks, MASKED_EQUIPMENT, toMask } from '../db/tagMasks';
 import { PageQuerySchema } from '../http/pagination';
 import { SERVER_LIMITS } from '../limits';
 
 const { maxSearchLength } = SERVER_LIMITS;
+const TRIGRAM = /[\p{L}\p{N}]{3}/u;
 
 /** Accepts comma-separated values, a repeated parameter, or both. */
 function createListParameter<Value>(valueSchema: v.GenericSchema<string, Value>) {
@@ -48,20 +60,47 @@ export const DiscoverQuerySchema = v.object({
 
 export type DiscoverParameters = v.InferOutput<typeof DiscoverQuerySchema>;
 
-function matchSearchWords(searchText: string): SQL[] {
-  const words = toSearchKey(searchText).split(' ').filter(Boolean);
-  return words.map((word) => like(workouts.searchKey, `%${word.replace(/[\\%_]/g, '\\$&')}%`));
+function matchSearchWord(word: string): SQL | undefined {
+  const containsWord = like(workouts.searchKey, `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  if (TRIGRAM.test(word)) {
+    return containsWord;
+  }
+  // The trigram index cannot find this word, so a redundant condition offers the short-gram index.
+  const firstGram = truncateCodePoints(word, 2);
+  return and(containsWord, sql`list_short_grams(${workouts.searchKey}) @> array[${firstGram}]`);
 }
 
-/** Returns the SQL form of the domain's `matchesWorkoutFilters`, or undefined for no filter. */
-export function buildFilterCondition(parameters: DiscoverParameters): SQL | undefined {
-  const { goal, difficulty, durationMin, muscleGroups, equipment, q } = parameters;
+/** An empty selection lists every value, which lets the tags index seek on its later columns. */
+function matchAnyValue<Value>(column: Column, selected: Value[], allValues: readonly Value[]): SQL {
+  return inArray(column, selected.length > 0 ? selected : allValues);
+}
+
+/** The SQL form of the domain's `matchesWorkoutFilters`. */
+function matchTags({
+  goal,
+  difficulty,
+  durationMin,
+  muscleGroups,
+  equipment,
+}: TagFilters): SQL | undefined {
+  const muscleGroupMask = toMask(muscleGroups, MUSCLE_GROUP_VALUES);
+  const allowedEquipmentMasks = listSubmasks(toMask(equipment, MASKED_EQUIPMENT));
   return and(
-    inArray(workouts.goal, goal).if(goal.length),
-    inArray(workouts.difficulty, difficulty).if(difficulty.length),
-    inArray(workouts.durationMin, durationMin).if(durationMin.length),
-    muscleGroups.length > 0 ? arrayOverlaps(workouts.muscleGroups, muscleGroups) : undefined,
-    arrayContained(workouts.equipment, [...equipment, 'none']).if(equipment.length),
-    ...matchSearchWords(q),
+    sql`${workouts.muscleGroupMask} & ${muscleGroupMask} <> 0`.if(muscleGroups.length),
+    inArray(workouts.equipmentMask, allowedEquipmentMasks).if(equipment.length),
+    matchAnyValue(workouts.goal, goal, GOAL_VALUES),
+    matchAnyValue(workouts.difficulty, difficulty, DIFFICULTY_VALUES),
+    matchAnyValue(workouts.durationMin, durationMin, DURATION_VALUES),
   );
+}
+
+/** Returns undefined when nothing is filtered. Each word of `q` must occur in the name. */
+export function buildFilterCondition({
+  q,
+  cursor,
+  ...tagFilters
+}: DiscoverParameters): SQL | undefined {
+  const words = toSearchKey(q).split(' ').filter(Boolean);
+  const hasTagFilter = countFilterValues(tagFilters) > 0;
+  return and(hasTagFilter ? matchTags(tagFilters) : undefined, ...words.map(matchSearchWord));
 }

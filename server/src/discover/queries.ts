@@ -1,4 +1,4 @@
-import { and, eq, gte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { DiscoverPage, Page } from '../../../src/domain/responses';
 import { MIN_CANDIDATE_SAVE_COUNT } from '../../../src/domain/workouts/popularity';
@@ -27,6 +27,21 @@ function selectRanked(database: Database, condition?: SQL) {
     .where(and(isListedForViewer, RANK_KEYSET.isAfterCursor, condition))
     .orderBy(...RANK_KEYSET.order)
     .limit(PAGE_ROW_LIMIT);
+}
+
+/** Finds the page's ids within an index, and then fetches only those rows. */
+function selectFiltered(database: Database, filter: SQL | undefined) {
+  const pageIds = database
+    .select({ id: workouts.id })
+    .from(workouts)
+    .where(and(filter, RANK_KEYSET.isAfterCursor, isListedForViewer))
+    .orderBy(...RANK_KEYSET.order)
+    .limit(PAGE_ROW_LIMIT);
+  return database
+    .select(workoutFields)
+    .from(workouts)
+    .where(inArray(workouts.id, pageIds))
+    .orderBy(...RANK_KEYSET.order);
 }
 
 function defineRankedQuery(name: string, condition?: SQL) {
@@ -60,12 +75,12 @@ export async function listDiscoverWorkouts(
   const values = { viewerUid, ...(parameters.cursor ?? FIRST_CURSOR) };
   // A filtered query is not prepared, since its best index depends on how rare the values are.
   const filter = buildFilterCondition(parameters);
-  const listQuery = filter ? selectRanked(database, filter) : selectPublic(database);
+  const listQuery = filter ? selectFiltered(database, filter) : selectPublic(database);
   if (parameters.cursor) {
     return toRankedPage(await listQuery.execute(values));
   }
   const stripQuery = filter
-    ? selectRanked(database, and(isFeatured, filter))
+    ? selectFiltered(database, and(isFeatured, filter))
     : selectFeatured(database);
   const [listRows, stripRows] = await Promise.all([
     listQuery.execute(values),

@@ -1,3 +1,6 @@
+import { gzipSync } from 'node:zlib';
+
+import { negotiate } from '@fastify/accept-negotiator';
 import * as v from 'valibot';
 
 import { ExerciseSchema } from '../../../src/domain/exercises/exercise';
@@ -19,7 +22,9 @@ export function registerExerciseRoutes(app: App, { catalogue }: ServerContext): 
     nextCursor: null,
     version,
   };
-  const serializedList = Buffer.from(JSON.stringify(list));
+  // Encoded once, since compressing the list takes as long as 15 other requests.
+  const json = Buffer.from(JSON.stringify(list));
+  const gzippedJson = gzipSync(json);
 
   app.route<{ Reply: Buffer | undefined }>({
     method: 'GET',
@@ -29,10 +34,18 @@ export function registerExerciseRoutes(app: App, { catalogue }: ServerContext): 
       response: { 200: ExerciseListSchema, 304: v.void() },
     },
     handler: async ({ headers }, reply) => {
-      reply.header('etag', version).header('cache-control', 'private, no-cache');
-      return headers['if-none-match']?.includes(version)
-        ? reply.code(304).send(undefined)
-        : reply.type('application/json; charset=utf-8').send(serializedList);
+      reply.headers({
+        etag: version,
+        'cache-control': 'private, no-cache',
+        vary: 'accept-encoding',
+      });
+      if (headers['if-none-match']?.includes(version)) {
+        return reply.code(304).send(undefined);
+      }
+      reply.type('application/json; charset=utf-8');
+      return negotiate(headers['accept-encoding'] ?? '', ['gzip'])
+        ? reply.header('content-encoding', 'gzip').send(gzippedJson)
+        : reply.send(json);
     },
   });
 }

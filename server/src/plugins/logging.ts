@@ -2,7 +2,10 @@ import { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
 
 import { unwrapQueryError } from '../db/errors';
 
-/** Logs one line a request. It names the route, since a real path can hold a link's secret id. */
+/**
+ * Logs one line a request: at info level for a failure, at debug level for a success.
+ * The line names the route, since the real path can hold a link's secret id.
+ */
 class RouteLogController extends LogController {
   override incomingRequest(): void {}
 
@@ -18,7 +21,7 @@ class RouteLogController extends LogController {
       durationMs: Math.round(reply.elapsedTime),
       err: error ?? undefined,
     };
-    request.log.info(entry, 'request');
+    request.log[error || reply.statusCode >= 400 ? 'info' : 'debug'](entry, 'request');
   }
 }
 
