@@ -2,10 +2,9 @@ import { describe, expect, it } from 'vitest';
 
 import { buildApp } from '../../server/src/app';
 import { parseSettings } from '../../server/src/settings';
-import { type Client, createClient } from './support/client';
+import { buildPhotoForm, type Client, createClient } from './support/client';
 import {
   buildEdit,
-  buildPhotoForm,
   buildSessionInput,
   buildWorkoutInput,
   createMember,

@@ -3,9 +3,8 @@ import { describe, expect, it } from 'vitest';
 
 import { getThumbnailPath, PHOTO_LIMITS } from '@/domain/workouts/photo';
 
-import { createClient } from './support/client';
+import { buildPhotoForm, createClient } from './support/client';
 import {
-  buildPhotoForm,
   createMember,
   drawImage,
   fetchWorkout,

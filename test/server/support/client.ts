@@ -56,3 +56,9 @@ export function createClient(serverUrl: string, token?: string) {
 
   return { sendRequest, fetchBody, fetchAllItems };
 }
+
+export function buildPhotoForm(bytes: Buffer, fieldName = 'photo'): FormData {
+  const form = new FormData();
+  form.append(fieldName, new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' }), 'photo.jpg');
+  return form;
+}

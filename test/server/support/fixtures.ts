@@ -13,7 +13,7 @@ import { issueToken } from '../../../server/src/auth/tokens';
 import { getOnlyRow } from '../../../server/src/db/database';
 import { users } from '../../../server/src/db/schema';
 import { startTestServer, type TestServer } from '../../support/server';
-import { type Client, createClient } from './client';
+import { buildPhotoForm, type Client, createClient } from './client';
 
 export const PASSWORD = 'correct horse battery';
 const passwordHash = await hashPassword(PASSWORD);
@@ -100,12 +100,6 @@ export async function fetchWorkoutIds(viewer: Client, path: string): Promise<str
 
 export function drawImage({ width = 64, height = 48, background = 'teal' } = {}) {
   return sharp({ create: { width, height, channels: 3, background } });
-}
-
-export function buildPhotoForm(bytes: Buffer, fieldName = 'photo'): FormData {
-  const form = new FormData();
-  form.append(fieldName, new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' }), 'photo.jpg');
-  return form;
 }
 
 /** Uploads `jpeg`, or a small plain photo, and returns its path. */
