@@ -13,15 +13,19 @@ const EQUIPMENT_TERMS: { pattern: RegExp; equipment: Equipment[] }[] = [
   { pattern: /\b(barbell|landmine|ez[- ]bar)\b/i, equipment: ['barbell'] },
   { pattern: /\bbands?\b/i, equipment: ['bands'] },
   { pattern: /\bbench(es)?\b/i, equipment: ['bench'] },
-  { pattern: /\b(cable|pulley|rope)s?\b/i, equipment: ['cables'] },
+  { pattern: /\b(cable|pulley)s?\b/i, equipment: ['cables'] },
   { pattern: /\b(smith|(pull-up|dip|parallel) bars?)\b/i, equipment: ['machines'] },
-  { pattern: /\b(machine|platform|rollers?)\b/i, equipment: ['machines', 'cables'] },
+  {
+    pattern: /\b((medicine|stability) ball|plyo box|ab wheel|sled|rings)\b/i,
+    equipment: ['machines'],
+  },
+  { pattern: /\b(machine|platform|rollers?|ropes?)\b/i, equipment: ['machines', 'cables'] },
   { pattern: /\b(bar|plate)s?\b/i, equipment: ['barbell', 'machines', 'cables'] },
   { pattern: /\bseat\b/i, equipment: ['bench', 'machines', 'cables'] },
 ];
 
 const UNTAGGED_EQUIPMENT_PATTERN =
-  /\b(towel|partner|sofa|doorway|slider|(medicine|stability|swiss) ball|(on|on to|onto|off) a (box|chair|step|table))s?\b/i;
+  /\b(towel|partner|sofa|doorway|slider|(on|on to|onto|off) a (box|chair|step|table))s?\b/i;
 
 function listIds(predicate: (exercise: Exercise) => boolean): string[] {
   return catalogue.filter(predicate).map(({ id }) => id);
