@@ -37,6 +37,9 @@ const FIRST_HIT_CASES: Record<string, [query: string, expectedId: string][]> = {
     ['inc db press', 'incline-dumbbell-bench-press'],
     ['1 arm cable row', 'single-arm-cable-row'],
     ['weighted chins', 'weighted-chin-up'],
+    ['TRX rows', 'suspension-row'],
+    ['eccentric dips', 'negative-dip'],
+    ['Swiss ball leg curls', 'stability-ball-leg-curl'],
   ],
   'one typo': [
     ['dumbell curl', 'dumbbell-curl'],
@@ -48,6 +51,7 @@ const FIRST_HIT_CASES: Record<string, [query: string, expectedId: string][]> = {
   ],
   'an unfinished word': [
     ['sq', 'barbell-back-squat'],
+    ['ro', 'barbell-row'],
     ['dead', 'barbell-deadlift'],
     ['dead b', 'dead-bug'],
     ['lat pull', 'lat-pulldown'],
@@ -76,6 +80,16 @@ const FIRST_HIT_CASES: Record<string, [query: string, expectedId: string][]> = {
     ['Face Pull (Machine)', 'cable-face-pull'],
     ['Arnold Press (Cable)', 'dumbbell-arnold-press'],
     ['Hanging Leg Raise (Bodyweight)', 'hanging-leg-raise'],
+    ['Leg Extension (Cable)', 'leg-extension'],
+    ['cable leg extention', 'leg-extension'],
+    ['Nordic curl (bodyweight)', 'nordic-hamstring-curl'],
+    ['Leg Raise (Dumbbell)', 'lying-leg-raise'],
+  ],
+  'gym apparatus': [
+    ['ab wheel', 'ab-wheel-rollout'],
+    ['box jumps', 'box-jump'],
+    ['med ball slams', 'medicine-ball-slam'],
+    ['prowler', 'sled-push'],
   ],
   'extra words': [
     ['1. Bench press 5x5 @ 80%', 'barbell-bench-press'],
@@ -92,6 +106,8 @@ const FIRST_HIT_CASES: Record<string, [query: string, expectedId: string][]> = {
   'only a muscle group': [
     ['chest', 'barbell-bench-press'],
     ['back', 'barbell-row'],
+    ['arms', 'barbell-curl'],
+    ['legs', 'leg-extension'],
   ],
 };
 
@@ -114,6 +130,10 @@ describe('results', () => {
     expect(searchIds('push-up')).toEqual(
       expect.arrayContaining(['diamond-push-up', 'pike-push-up']),
     );
+  });
+
+  it('omit a synonym of an unfinished word that has a direct completion', () => {
+    expect(searchIds('pre')).not.toContain('cable-rope-pushdown');
   });
 
   it('omit exercises that share only one word of the query', () => {

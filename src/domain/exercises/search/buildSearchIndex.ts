@@ -3,6 +3,8 @@ import SearchableMap from 'minisearch/SearchableMap';
 import type { Exercise } from '../exercise';
 import {
   EQUIPMENT_TERMS,
+  LOAD_TERMS,
+  MAJOR_TERMS,
   MINOR_TERMS,
   MUSCLE_TERMS,
   PATTERN_TERMS,
@@ -12,6 +14,7 @@ import { expandSynonym, splitIntoWords } from './tokenize';
 
 const MOVEMENT_TERM_WEIGHT = 4;
 const EQUIPMENT_TERM_WEIGHT = 3;
+const MAJOR_TERM_WEIGHT = 2.75;
 const DEFAULT_TERM_WEIGHT = 2;
 const MINOR_TERM_WEIGHT = 1.25;
 
@@ -28,6 +31,8 @@ export type SearchIndex = {
   spellings: SearchableMap<string[]>;
   exercisesByTerm: Map<string, IndexedExercise[]>;
   getTermWeight: (term: string) => number;
+  /** Returns the families that have a name made of `terms`, whatever its equipment or stance. */
+  findFamilies: (terms: string[]) => string[];
 };
 
 function toIndexedExercise(exercise: Exercise, position: number): IndexedExercise {
@@ -91,19 +96,40 @@ function findMovementTerms(entries: IndexedExercise[]): string[] {
 function collectTermWeights(entries: IndexedExercise[]): Map<string, number> {
   const weights = new Map<string, number>();
   const equipmentTerms = Object.values(EQUIPMENT_TERMS).flat();
+  for (const term of MAJOR_TERMS) weights.set(term, MAJOR_TERM_WEIGHT);
   for (const term of findMovementTerms(entries)) weights.set(term, MOVEMENT_TERM_WEIGHT);
   for (const term of equipmentTerms) weights.set(term, EQUIPMENT_TERM_WEIGHT);
   for (const term of MINOR_TERMS) weights.set(term, MINOR_TERM_WEIGHT);
-  return weights;
+  // "Up" ends many names, but "pull" or "sit" is what says which movement it is.
+  return weights.set('up', MINOR_TERM_WEIGHT);
+}
+
+function toMovementKey(terms: string[]): string {
+  return terms
+    .filter((term) => !LOAD_TERMS.has(term) && !MINOR_TERMS.has(term))
+    .sort()
+    .join(' ');
+}
+
+function groupFamiliesByMovement(entries: IndexedExercise[]): Map<string, string[]> {
+  const familiesByMovement = new Map<string, string[]>();
+  for (const { exercise, names } of entries) {
+    for (const key of names.map(toMovementKey)) {
+      familiesByMovement.set(key, [...(familiesByMovement.get(key) ?? []), exercise.family]);
+    }
+  }
+  return familiesByMovement;
 }
 
 export function buildSearchIndex(exercises: readonly Exercise[]): SearchIndex {
   const entries = exercises.map(toIndexedExercise);
   const exercisesByTerm = groupByTerm(entries);
   const termWeights = collectTermWeights(entries);
+  const familiesByMovement = groupFamiliesByMovement(entries);
   return {
     spellings: collectSpellings(entries, exercisesByTerm.keys()),
     exercisesByTerm,
     getTermWeight: (term) => termWeights.get(term) ?? DEFAULT_TERM_WEIGHT,
+    findFamilies: (terms) => familiesByMovement.get(toMovementKey(terms)) ?? [],
   };
 }

@@ -10,7 +10,9 @@ export const SYNONYMS: ReadonlyMap<string, string> = new Map(
     abductor: 'abduction',
     adductor: 'adduction',
     alternate: 'alternating',
+    anterior: 'front',
     armed: 'arm',
+    backward: 'reverse',
     banded: 'band',
     bb: 'barbell',
     bor: 'bent over row',
@@ -21,33 +23,46 @@ export const SYNONYMS: ReadonlyMap<string, string> = new Map(
     calve: 'calf',
     cg: 'close grip',
     db: 'dumbbell',
+    declined: 'decline',
     deltoid: 'delt',
     dl: 'deadlift',
     dumbell: 'dumbbell',
+    eccentric: 'negative',
     flye: 'fly',
     gm: 'good morning',
     ham: 'hamstring',
+    inclined: 'incline',
     kb: 'kettlebell',
     laying: 'lying',
     legged: 'leg',
+    lever: 'machine',
     leverage: 'machine',
+    med: 'medicine',
     narrow: 'close',
     oh: 'overhead',
     ohp: 'overhead press',
     one: 'single',
     pause: 'paused',
+    pectoral: 'chest',
+    posterior: 'rear',
     pressdown: 'pushdown',
     pronated: 'overhand',
     pulley: 'cable',
+    quadricep: 'quad',
     rdl: 'romanian deadlift',
+    ring: 'suspension',
     sa: 'single arm',
     selectorised: 'machine',
     selectorized: 'machine',
+    sideway: 'side',
     sitting: 'seated',
     sl: 'single leg',
     sldl: 'stiff leg deadlift',
     supinated: 'underhand',
     supine: 'lying',
+    suspended: 'suspension',
+    swiss: 'stability',
+    trx: 'suspension',
     unilateral: 'single',
     wg: 'wide grip',
   }),
@@ -64,6 +79,15 @@ export const STOP_WORDS: ReadonlySet<string> = new Set([
 export const MINOR_TERMS: ReadonlySet<string> = new Set(
   'alternating arm bar bodyweight flat full grip kneeling lying seated standing'.split(' '),
 );
+
+/** Words that turn one movement into another: a reverse fly is not a fly. */
+export const MAJOR_TERMS = 'calf front lateral overhead rear reverse tricep wrist'.split(' ');
+
+/** Words that say how a movement is loaded, not which movement it is. */
+export const LOAD_TERMS: ReadonlySet<string> = new Set([
+  ...'band barbell bodyweight cable dumbbell kettlebell machine'.split(' '),
+  ...'assisted ez plate smith suspension weighted'.split(' '),
+]);
 
 /** Terms that find an exercise by its equipment, even where no name of it has them. */
 export const EQUIPMENT_TERMS: Record<Equipment, string[]> = {
@@ -91,6 +115,9 @@ export const MUSCLE_TERMS: Record<MuscleGroup, string[]> = {
   calves: ['calf'],
   fullBody: ['full', 'body'],
 };
+
+/** Terms of `MUSCLE_TERMS` that, like a group's name, ask for the whole group when used alone. */
+export const BODY_REGION_TERMS: ReadonlySet<string> = new Set(['ab', 'arm', 'leg']);
 
 /** Terms for muscles and kinds of training that have no muscle group of their own. */
 export const PATTERN_TERMS: Partial<Record<Exercise['pattern'], string[]>> = {

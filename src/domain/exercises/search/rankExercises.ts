@@ -1,6 +1,6 @@
 import type { Exercise } from '../exercise';
 import type { IndexedExercise, SearchIndex } from './buildSearchIndex';
-import { MUSCLE_TERMS } from './gymVocabulary';
+import { BODY_REGION_TERMS, LOAD_TERMS, MUSCLE_TERMS } from './gymVocabulary';
 import type { QueryTerm } from './resolveQueryTerms';
 
 /** Share of a term's weight when a tag or another alias has it, but not the name being scored. */
@@ -9,10 +9,14 @@ const INDIRECT_MATCH_FACTOR = 0.85;
 const SIMILARITY_BONUS = 2;
 /** For a name with the query's terms and no others, in the query's order. */
 const IDENTICAL_NAME_BONUS = 1;
+/** For the family that the query names. Above an equipment term's weight, so the movement wins. */
+const NAMED_FAMILY_BONUS = 3.25;
 /** For each pair of terms that is adjacent in both: "low to high" is not "high to low". */
 const WORD_ORDER_BONUS = 0.02;
 /** For the name that the list displays, as opposed to an alias. */
 const DISPLAYED_NAME_BONUS = 0.1;
+/** For a displayed name that starts as the query does: "pul" is on the way to "Pull-Up". */
+const SAME_START_BONUS = 0.15;
 const POPULARITY_BONUS = 0.3;
 /** Above any name's score for one term, so that "back" lists the back staples first. */
 const MUSCLE_GROUP_QUERY_SCORE = 10;
@@ -55,6 +59,7 @@ function findMatches(query: WeightedQuery, index: SearchIndex) {
 function scoreName(name: string[], matches: TermMatches, query: WeightedQuery, index: SearchIndex) {
   let score = 0;
   let sharedWeight = 0;
+  let unsharedQueryWeight = query.weight;
   let nextNameTerm: string | undefined;
   for (const [{ candidates, weight }, factor] of matches) {
     const term = name.find((nameTerm) => candidates.get(nameTerm) === factor);
@@ -63,15 +68,22 @@ function scoreName(name: string[], matches: TermMatches, query: WeightedQuery, i
       continue;
     }
     score += weight * factor + (term === nextNameTerm ? WORD_ORDER_BONUS : 0);
-    sharedWeight += Math.min(weight, index.getTermWeight(term)) * factor;
+    sharedWeight += index.getTermWeight(term) * factor;
+    unsharedQueryWeight -= weight * factor;
     nextNameTerm = name[name.indexOf(term) + 1];
   }
   const nameWeight = name.reduce((sum, term) => sum + index.getTermWeight(term), 0);
-  const similarity = sharedWeight / (nameWeight + query.weight - sharedWeight);
+  const similarity = sharedWeight / (nameWeight + unsharedQueryWeight);
   const isIdentical =
     name.length === query.terms.length &&
     name.every((term, position) => term === query.terms[position]?.exactTerm);
   return score + similarity * SIMILARITY_BONUS + (isIdentical ? IDENTICAL_NAME_BONUS : 0);
+}
+
+function namesMuscleGroup({ exactTerm }: QueryTerm, { muscleGroups }: Exercise): boolean {
+  return MUSCLE_TERMS[muscleGroups[0]].some(
+    (term, position) => term === exactTerm && (position === 0 || BODY_REGION_TERMS.has(term)),
+  );
 }
 
 function scoreRelevance(
@@ -80,8 +92,7 @@ function scoreRelevance(
   query: WeightedQuery,
   index: SearchIndex,
 ): number {
-  const [muscleTerm] = MUSCLE_TERMS[exercise.muscleGroups[0]];
-  if (query.terms.every(({ exactTerm }) => exactTerm === muscleTerm)) {
+  if (query.terms.every((term) => namesMuscleGroup(term, exercise))) {
     return MUSCLE_GROUP_QUERY_SCORE;
   }
   const nameScores = names.map(
@@ -91,13 +102,29 @@ function scoreRelevance(
   return Math.max(...nameScores);
 }
 
+/** Returns the families of the movement in a query such as "Leg Extension (Cable)". */
+function findNamedFamilies(queryTerms: QueryTerm[], index: SearchIndex): string[] {
+  const terms = queryTerms.flatMap(
+    ({ exactTerm, candidates }) => exactTerm ?? [...candidates.keys()],
+  );
+  return terms.some((term) => LOAD_TERMS.has(term)) ? index.findFamilies(terms) : [];
+}
+
+function startsLikeQuery({ names }: IndexedExercise, [firstQueryTerm]: QueryTerm[]): boolean {
+  return firstQueryTerm?.candidates.has(names[0]?.[0] ?? '') ?? false;
+}
+
 /** Returns the best match, then every exercise that matches about as much of the query. */
 export function rankExercises(queryTerms: QueryTerm[], index: SearchIndex): Exercise[] {
   const query = toWeightedQuery(queryTerms, index);
+  const namedFamilies = new Set(findNamedFamilies(queryTerms, index));
   const hits = Array.from(findMatches(query, index), ([entry, matches]) => ({
     entry,
     score:
-      scoreRelevance(entry, matches, query, index) + entry.exercise.popularity * POPULARITY_BONUS,
+      scoreRelevance(entry, matches, query, index) +
+      (namedFamilies.has(entry.exercise.family) ? NAMED_FAMILY_BONUS : 0) +
+      (startsLikeQuery(entry, queryTerms) ? SAME_START_BONUS : 0) +
+      entry.exercise.popularity * POPULARITY_BONUS,
     matchedWeight: sumWeights(matches.keys()),
   })).sort(
     (first, second) => second.score - first.score || first.entry.position - second.entry.position,

@@ -28,6 +28,13 @@ function findCompletions(prefix: string, spellings: Spellings): string[][] {
   return [...spellings.atPrefix(prefix).values()];
 }
 
+/** Completes through a synonym only as a last resort: "pre" is "press" before "pressdown". */
+function selectCompletedTerms(word: string, completions: string[][], exactTerm?: string): string[] {
+  const terms = completions.filter(isSingleTerm).flat();
+  const directTerms = terms.filter((term) => term === exactTerm || term.startsWith(word));
+  return directTerms.length > 0 ? directTerms : terms;
+}
+
 function listTranspositions(word: string): string[] {
   return Array.from(
     { length: word.length - 1 },
@@ -65,10 +72,10 @@ function resolveWord(word: string, isLastWord: boolean, spellings: Spellings): Q
   const mayBePrefix = isLastWord || word.length >= MIN_INEXACT_LENGTH;
   const completions = mayBePrefix ? findCompletions(word, spellings) : [];
 
-  const completedTerms = completions.filter(isSingleTerm).flat();
+  const exactTerm = isSingleTerm(exactTerms) ? exactTerms[0] : undefined;
+  const completedTerms = selectCompletedTerms(word, completions, exactTerm);
   if (completedTerms.length > 0) {
     const factor = isLastWord ? UNFINISHED_WORD_FACTOR : ABBREVIATION_OR_TYPO_FACTOR;
-    const exactTerm = isSingleTerm(exactTerms) ? exactTerms[0] : undefined;
     return [createQueryTerm(completedTerms, factor, exactTerm)];
   }
   if (exactTerms) return exactTerms.map((term) => createQueryTerm([term], 1, term));
