@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import type { MuscleGroup } from '@/domain/tags';
 
 import { BACK_SIDE, FRONT_SIDE, HEAD_PATH, type BodySide } from './bodyShapes';
@@ -6,9 +8,10 @@ function includesGroup(groups: readonly MuscleGroup[], group: MuscleGroup) {
   return groups.includes(group) || groups.includes('fullBody');
 }
 
-function appendMirrorImage(path: string) {
-  return path + path.replace(/-?\d+(?=,)/g, (x) => String(-Number(x)));
-}
+// Memoised, because a key press in the picker redraws a figure in each row.
+const appendMirrorImage = weakMapMemoize(
+  (path: string) => path + path.replace(/-?\d+(?=,)/g, (x) => String(-Number(x))),
+);
 
 function sumLitArea(side: BodySide, groups: readonly MuscleGroup[]) {
   return side.muscles
@@ -27,15 +30,16 @@ export function buildBodyLayers(
   mainGroups: readonly MuscleGroup[],
   secondaryGroups: readonly MuscleGroup[],
 ) {
-  const halves = { unlit: side.neutralPath, secondary: '', main: '' };
-  for (const { group, path } of side.muscles) {
-    if (includesGroup(mainGroups, group)) halves.main += path;
-    else if (includesGroup(secondaryGroups, group)) halves.secondary += path;
-    else halves.unlit += path;
-  }
-  return {
-    unlit: HEAD_PATH + appendMirrorImage(halves.unlit),
-    secondary: appendMirrorImage(halves.secondary),
-    main: appendMirrorImage(halves.main),
+  const layers = {
+    unlit: HEAD_PATH + appendMirrorImage(side.neutralPath),
+    secondary: '',
+    main: '',
   };
+  for (const { group, path } of side.muscles) {
+    const bothHalves = appendMirrorImage(path);
+    if (includesGroup(mainGroups, group)) layers.main += bothHalves;
+    else if (includesGroup(secondaryGroups, group)) layers.secondary += bothHalves;
+    else layers.unlit += bothHalves;
+  }
+  return layers;
 }
