@@ -17,8 +17,7 @@ import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import { useDraftValue } from '../draftDocument';
 
-type PickerResultRowProps = {
-  exercise: Exercise;
+export type PickAction = {
   /** The verb of the row's accessible name. */
   actionLabel: string;
   disabled: boolean;
@@ -30,7 +29,7 @@ export const PickerResultRow = memo(function PickerResultRow({
   actionLabel,
   disabled,
   onPick,
-}: PickerResultRowProps) {
+}: PickAction & { exercise: Exercise }) {
   const styles = useStyles();
   const addedCount = useDraftValue(
     (draft) => draft.rows.filter(({ exerciseId }) => exerciseId === exercise.id).length,

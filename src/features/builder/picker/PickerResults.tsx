@@ -1,0 +1,65 @@
+import type { ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { ScreenList } from '@/components/ui/ScreenList';
+import { Text } from '@/components/ui/Text';
+import type { PickerEntry } from '@/domain/builder/pickerSections';
+import { SPACE } from '@/theme/tokens';
+
+import { type PickAction, PickerResultRow } from './PickerResultRow';
+
+const SCROLLED_DRAW_DISTANCE = 250;
+
+type PickerResultsProps = PickAction & { entries: PickerEntry[]; emptyMessage: ReactElement };
+
+export function PickerResults({
+  entries,
+  emptyMessage,
+  actionLabel,
+  disabled,
+  onPick,
+}: PickerResultsProps) {
+  const [scrolledEntries, setScrolledEntries] = useState<PickerEntry[] | null>(null);
+  const [listKey, setListKey] = useState(0);
+
+  // New results remount a scrolled list. Scrolling back would leave its recycled rows out of
+  // ranking order for a keyboard or a screen reader.
+  if (scrolledEntries && scrolledEntries !== entries) {
+    setScrolledEntries(null);
+    setListKey(listKey + 1);
+  }
+
+  const renderEntry = useCallback<ListRenderItem<PickerEntry>>(
+    ({ item }) =>
+      typeof item === 'string' ? (
+        <Text variant="label" color="textSecondary" headingLevel={2} style={styles.sectionTitle}>
+          {item}
+        </Text>
+      ) : (
+        <PickerResultRow
+          exercise={item}
+          actionLabel={actionLabel}
+          disabled={disabled}
+          onPick={onPick}
+        />
+      ),
+    [actionLabel, disabled, onPick],
+  );
+
+  return (
+    <ScreenList
+      key={listKey}
+      data={entries}
+      renderItem={renderEntry}
+      // Until the list is scrolled, a key press renders only the visible rows.
+      drawDistance={scrolledEntries ? SCROLLED_DRAW_DISTANCE : 0}
+      onScroll={() => setScrolledEntries(entries)}
+      // The web would also blur the field for a mouse wheel.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      ListEmptyComponent={emptyMessage}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ sectionTitle: { paddingTop: SPACE.md } });
