@@ -23,7 +23,7 @@ async function dragFinger(page: Page, target: Locator, deltaX: number, deltaY: n
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
   for (let step = 1; step <= TOUCH_MOVE_COUNT; step += 1) {
-    const progress = (step / TOUCH_MOVE_COUNT) ** 2;
+    const progress = step / TOUCH_MOVE_COUNT;
     const point = { x: start.x + deltaX * progress, y: start.y + deltaY * progress };
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
     await page.evaluate(() => new Promise(requestAnimationFrame));

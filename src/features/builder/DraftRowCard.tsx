@@ -16,6 +16,7 @@ import { SIZE, SPACE } from '@/theme/tokens';
 import { useDraftValue } from './draftDocument';
 import type { RowMenuTarget } from './RowMenu';
 import { SchemeStepper } from './SchemeStepper';
+import { useFieldState } from './useDraftValidation';
 
 type DraftRowCardProps = {
   rowKey: number;
@@ -27,6 +28,7 @@ type DraftRowCardProps = {
 export function DraftRowCard({ rowKey, index, dragHandle, onOpenMenu }: DraftRowCardProps) {
   const row = useDraftValue((draft) => findRow(draft, rowKey));
   const exercisesById = useAppSelector(selectExercisesById);
+  const { registerView } = useFieldState(`items.${index}`);
   // The list unmounts a removed row one render later.
   if (!row) {
     return null;
@@ -36,7 +38,12 @@ export function DraftRowCard({ rowKey, index, dragHandle, onOpenMenu }: DraftRow
   const stepperProps = { row, index, exerciseName: name };
 
   return (
-    <View role="group" aria-label={`Exercise ${index + 1}: ${name}`}>
+    <View
+      ref={registerView}
+      collapsable={false}
+      role="group"
+      aria-label={`Exercise ${index + 1}: ${name}`}
+    >
       <View style={styles.header}>
         {dragHandle}
         <Touchable

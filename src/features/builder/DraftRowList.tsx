@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
@@ -10,6 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { moveRow } from '@/domain/builder/draftRows';
 import { WORKOUT_LIMITS } from '@/domain/workouts/workout';
+import { SPACE } from '@/theme/tokens';
 
 import { useChangeDraft, useDraftValue } from './draftDocument';
 import { DraftRowCard } from './DraftRowCard';
@@ -46,14 +47,15 @@ export function DraftRowList() {
           </Text>
         }
       >
-        {rowKeys.length > 0 && (
+        {/* Mounted even when empty, since it learns the scroll offset only from scroll events. */}
+        <View style={rowKeys.length === 0 && styles.emptyList}>
           <ReorderableList
             itemKeys={rowKeys}
             renderItem={renderRow}
             onMove={(rowKey, toIndex) => changeDraft((draft) => moveRow(draft, rowKey, toIndex))}
             onRemove={removeRow}
           />
-        )}
+        </View>
         <Button
           label="Add exercises"
           variant="secondary"
@@ -72,3 +74,5 @@ export function DraftRowList() {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ emptyList: { marginBottom: -SPACE.md } });

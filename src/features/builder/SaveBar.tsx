@@ -1,7 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
 import { MuscleFigure } from '@/components/workout/MuscleFigure';
 import { formatMinutes } from '@/domain/labels';
 import { formatCount } from '@/domain/text';
@@ -11,8 +13,18 @@ import { SIZE, SPACE } from '@/theme/tokens';
 
 import { useDraftValue } from './draftDocument';
 
+type SaveBarProps = { isBusy: boolean; onSave: () => void };
+
+function SaveButton({ isBusy, onSave }: SaveBarProps) {
+  const { guardStyle } = useDoubleTapGuard({ isInitiallyBlocked: true });
+  return (
+    <Button label="Save" isLoading={isBusy} onPress={onSave} style={[styles.button, guardStyle]} />
+  );
+}
+
 /** Save, beside a summary of the rows that stays in view while they change. */
-export function SaveBar({ isBusy, onSave }: { isBusy: boolean; onSave: () => void }) {
+export function SaveBar(props: SaveBarProps) {
+  const isFocused = useIsFocused();
   const rows = useDraftValue((draft) => draft.rows);
   const mainGroups = useDraftValue((draft, exercisesById) =>
     listMainMuscleGroups(lookUpExercises(draft.rows, exercisesById)),
@@ -32,7 +44,8 @@ export function SaveBar({ isBusy, onSave }: { isBusy: boolean; onSave: () => voi
           </View>
         </>
       )}
-      <Button label="Save" isLoading={isBusy} onPress={onSave} style={styles.button} />
+      {/* Remounts on focus, so that a double tap on the picker's Done does not save. */}
+      <SaveButton key={String(isFocused)} {...props} />
     </View>
   );
 }

@@ -41,7 +41,7 @@ type SchemeStepperProps = {
 export function SchemeStepper({ row, index, exerciseName, unit, isPerSide }: SchemeStepperProps) {
   const { label, field, scale, step, max } = UNITS[unit];
   const { fontScale } = useWindowDimensions();
-  const { error, registerView } = useFieldState(`items.${index}.${field}`);
+  const { error } = useFieldState(`items.${index}.${field}`);
   const changeDraft = useChangeDraft();
 
   function handleChange(value: number) {
@@ -49,11 +49,7 @@ export function SchemeStepper({ row, index, exerciseName, unit, isPerSide }: Sch
   }
 
   return (
-    <View
-      ref={registerView}
-      collapsable={false}
-      style={[styles.column, { flexBasis: MIN_STEPPER_WIDTH * fontScale }]}
-    >
+    <View style={[styles.column, { flexBasis: MIN_STEPPER_WIDTH * fontScale }]}>
       <Text variant="caption" color="textSecondary" style={styles.label}>
         {isPerSide ? `${label} each side` : label}
       </Text>

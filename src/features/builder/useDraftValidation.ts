@@ -52,7 +52,8 @@ export function useDraftValidation() {
   const fieldStates = useMemo(() => ({ errors, viewsByPath }), [errors, viewsByPath]);
 
   async function scrollToTopmost(paths: string[]) {
-    const views = paths.flatMap((path) => viewsByPath.get(path) ?? []);
+    // An error at `items.2.reps` scrolls to the whole row, `items.2`.
+    const views = paths.flatMap((path) => viewsByPath.get(path.split('.', 2).join('.')) ?? []);
     if (formRef.current && views.length > 0) {
       const [formTop, fieldTops] = await Promise.all([
         measureTop(formRef.current),

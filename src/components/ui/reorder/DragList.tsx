@@ -1,6 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { createContext, type ReactNode, type Ref, useCallback, useImperativeHandle } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, type ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { type AnimatedRef, useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
@@ -74,6 +74,8 @@ export function DragList({ itemKeys, renderItem, onMove, onRemove }: DragListPro
       scrollableRef={scrollableRef}
       customHandle
       dragActivationDelay={0}
+      // A drag activates on the next frame, by when a quick finger has left the default 5 points.
+      dragActivationFailOffset={Infinity}
       enableActiveItemSnap={false}
       overDrag="vertical"
       activeItemScale={1.02}
@@ -89,5 +91,6 @@ const styles = StyleSheet.create({
     height: SIZE.row,
     justifyContent: 'center',
     width: SIZE.touchTarget,
+    ...Platform.select<object>({ web: { cursor: 'grab', touchAction: 'none' } }),
   },
 });
