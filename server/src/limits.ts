@@ -1,6 +1,8 @@
 /** docs/api.md states these; change both together. */
 export const SERVER_LIMITS = {
   maxJsonBodyBytes: 128 * 1024,
+  /** Each waiting upload holds up to 5 MB of memory. */
+  maxWaitingPhotos: 32,
   pageSize: 20,
   maxSearchLength: 100,
   maxWorkoutsPerMember: 2000,

@@ -1,6 +1,7 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { SERVER_LIMITS } from '../../server/src/limits';
+import { processPhoto } from '../../server/src/photos/processPhoto';
 import type { Environment } from '../../server/src/settings';
 import { startServer } from '../../server/src/startServer';
 import { TEST_SETTINGS } from '../support/server';
@@ -9,6 +10,7 @@ import { createClient } from './support/client';
 import {
   buildWorkoutInput,
   createMember,
+  drawImage,
   postPhoto,
   postWorkout,
   runConcurrently,
@@ -102,4 +104,12 @@ it('refuses a save beyond the limit of a member', async () => {
     code: 'limitReached',
     message: 'You have 5,000 saved workouts. Remove one to make room.',
   });
+});
+
+it('refuses a photo while too many wait to be processed', async () => {
+  const jpeg = await drawImage().jpeg().toBuffer();
+  const outcomes = await Promise.allSettled(Array.from({ length: 40 }, () => processPhoto(jpeg)));
+
+  expect(outcomes[SERVER_LIMITS.maxWaitingPhotos]?.status).toBe('fulfilled');
+  expect(outcomes.at(-1)).toMatchObject({ reason: { code: 'rateLimited' } });
 });

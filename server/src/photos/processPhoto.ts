@@ -3,6 +3,7 @@ import sharp from 'sharp';
 
 import { PHOTO_LIMITS } from '../../../src/domain/workouts/photo';
 import { HttpError } from '../http/HttpError';
+import { SERVER_LIMITS } from '../limits';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 // Above a 200-megapixel phone camera. Its baseline JPEG is decoded in strips, at reduced size.
@@ -45,6 +46,11 @@ export async function processPhoto(upload: Buffer): Promise<ProcessedPhoto> {
   // Checked here, so that no other format's decoder ever sees an upload.
   if (!upload.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
     throw new HttpError('unsupportedMediaType', 'A photo must be a JPEG');
+  }
+  if (queue.length() >= SERVER_LIMITS.maxWaitingPhotos) {
+    throw new HttpError('rateLimited', 'Too many photos are arriving. Try again in a moment.', {
+      retryAfterSeconds: 5,
+    });
   }
   try {
     return await queue.push(upload);
