@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
 import { changeOwnPassword, selectAuthStatus, signOut } from '@/state/auth';
-import { flattenPages, remoteApi } from '@/state/remoteApi';
+import { flattenPages, REMOTE_TAGS, remoteApi } from '@/state/remoteApi';
 import { selectBlockedMembers } from '@/state/shares';
 import { selectFeaturedWorkouts } from '@/state/workouts';
 
@@ -42,6 +42,24 @@ it('lists a workout once when it moves to the next page of Discover', async () =
 
   expect(data?.pages.flatMap(({ items }) => items)).toHaveLength(26);
   expect(flattenPages(data)).toHaveLength(25);
+});
+
+it('excludes a Discover list from invalidation from its fourth page', async () => {
+  const { author, store } = await setUpViewer();
+  const q = author.user.username;
+  await Promise.all(
+    Array.from({ length: 61 }, (_, index) => author.addWorkout({ name: `${q} ${index}` })),
+  );
+
+  const invalidatedCounts: number[] = [];
+  for (const direction of [undefined, 'forward', 'forward', 'forward'] as const) {
+    await store.dispatch(endpoints.discover.initiate({ q }, { direction }));
+    invalidatedCounts.push(
+      remoteApi.util.selectInvalidatedBy(store.getState(), REMOTE_TAGS).length,
+    );
+  }
+
+  expect(invalidatedCounts).toEqual([1, 1, 1, 0]);
 });
 
 it('refetches a failed query on reconnect', async () => {

@@ -5,6 +5,7 @@ import { expect, test } from './support/fixtures';
 import {
   expectNoAxeViolations,
   getButton,
+  getInput,
   getText,
   goOffline,
   openTab,
@@ -23,6 +24,19 @@ test('a workout opens from its tile without a network', async ({ page, backend }
   await expect(getHeading(page, 'Push Day')).toBeVisible();
   await expect(getButton(page, /^Barbell Bench Press 2 × 8/)).toBeVisible();
   await expectNoAxeViolations(page);
+});
+
+test('an own workout shows an edit that has not synced', async ({ page, backend }) => {
+  const { author } = await createPublicWorkout(backend);
+  await signIn(page, author);
+  await getTiles(page, 'Push Day').click();
+  await goOffline(page);
+
+  await getButton(page, 'Edit').click();
+  await getInput(page, 'Name').fill('Press Day');
+  await getButton(page, 'Save').click();
+
+  await expect(getHeading(page, 'Press Day')).toBeVisible();
 });
 
 test('a deleted, unknown or malformed id shows that the workout was removed', async ({
