@@ -5,11 +5,10 @@ import { Notice } from '@/components/ui/Notice';
 import { describeShortfall } from '@/domain/generator/describeShortfall';
 import type { Workout } from '@/domain/workouts/workout';
 import { useOpenBuilder } from '@/features/builder/useOpenBuilder';
-import { WorkoutHeader } from '@/features/workout/WorkoutHeader';
 
 import { BuiltItemRow } from './BuiltItemRow';
 import type { BuiltResult } from './documents';
-import { RESULT_COVER_HEIGHT, ResultFrame } from './ResultFrame';
+import { ResultFrame } from './ResultFrame';
 import { SwapSheet } from './SwapSheet';
 
 type BuiltResultScreenProps = {
@@ -36,15 +35,7 @@ export function BuiltResultScreen({ result, savedWorkout, onSave }: BuiltResultS
       <ResultFrame
         result={result}
         workout={workout}
-        header={
-          <>
-            <WorkoutHeader
-              workout={{ ...workout, description: '' }}
-              coverHeight={RESULT_COVER_HEIGHT}
-            />
-            {shortfall !== null && <Notice message={shortfall} />}
-          </>
-        }
+        notice={shortfall !== null && <Notice message={shortfall} />}
         rows={workout.items.map((item, index) => (
           <BuiltItemRow
             // By index, so that a swap keeps the row's button and the keyboard focus returns to it.
@@ -55,7 +46,6 @@ export function BuiltResultScreen({ result, savedWorkout, onSave }: BuiltResultS
             onSwap={openSwapSheet}
           />
         ))}
-        footnote={workout.description}
         saveButton={
           <Button
             label={result.wasSaved ? 'Saved' : 'Save'}

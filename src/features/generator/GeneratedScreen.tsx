@@ -13,6 +13,7 @@ import { useAppSelector } from '@/state/hooks';
 
 import { BuiltResultScreen } from './BuiltResultScreen';
 import { type GeneratorResult, resultDocument } from './documents';
+import { EditedResultScreen } from './EditedResultScreen';
 import { FeaturedResultScreen } from './FeaturedResultScreen';
 import { RegenerateButton } from './RegenerateButton';
 import { RESULT_TITLE } from './ResultFrame';
@@ -63,9 +64,8 @@ export function GeneratedScreen() {
   if (result.wasSaved && !storedWorkout && !isSaving) {
     return <UnavailableResultScreen result={result} title={WORKOUT_REMOVED_MESSAGE} />;
   }
-  // The workout was edited after Save, so the generated rows no longer describe it.
   if (storedWorkout && !isSameContent(storedWorkout, result.workout)) {
-    return <Redirect href={`/w/${storedWorkout.id}`} />;
+    return <EditedResultScreen result={result} workout={storedWorkout} />;
   }
   return (
     <BuiltResultScreen

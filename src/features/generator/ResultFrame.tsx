@@ -7,11 +7,13 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
 import { formatMinutes } from '@/domain/labels';
 import { formatCount } from '@/domain/text';
-import type { StartableWorkout } from '@/domain/training/activeSession';
 import { estimateMinutes } from '@/domain/workouts/duration';
+import type { Workout, WorkoutContent } from '@/domain/workouts/workout';
 import { useStartWorkout } from '@/features/training/useStartWorkout';
+import { WorkoutHeader } from '@/features/workout/WorkoutHeader';
 
 import type { GeneratorResult } from './documents';
 import { NearMissSection } from './NearMissSection';
@@ -19,30 +21,31 @@ import { RegenerateButton } from './RegenerateButton';
 
 export const RESULT_TITLE = 'Your workout';
 /** Lower than on Workout detail, so that the first exercises show without scrolling. */
-export const RESULT_COVER_HEIGHT = 120;
+const COVER_HEIGHT = 120;
 
 type ResultFrameProps = {
   result: GeneratorResult;
-  workout: StartableWorkout;
-  header: ReactNode;
+  workout: WorkoutContent & Pick<Workout, 'id' | 'photoPath'>;
+  byline?: ReactNode;
+  notice?: ReactNode;
   rows: ReactNode;
-  /** Text under the rows. */
-  footnote?: string;
   saveButton: ReactNode;
   onCustomise: () => void;
 };
 
-/** The layout and the actions that featured and built results share. */
+/** The layout that featured and built results share. The description follows the rows. */
 export function ResultFrame({
   result,
   workout,
-  header,
+  byline,
+  notice,
   rows,
-  footnote,
   saveButton,
   onCustomise,
 }: ResultFrameProps) {
   const startWorkout = useStartWorkout();
+  // An exercise row appears where the Generate button was.
+  const { guardStyle } = useDoubleTapGuard({ isInitiallyBlocked: true });
   return (
     <Screen
       title={RESULT_TITLE}
@@ -56,8 +59,13 @@ export function ResultFrame({
         </ButtonRow>
       }
     >
-      <ScreenScrollView>
-        {header}
+      <ScreenScrollView style={guardStyle}>
+        <WorkoutHeader
+          workout={{ ...workout, description: '' }}
+          coverHeight={COVER_HEIGHT}
+          byline={byline}
+        />
+        {notice}
         <Section
           title={formatCount(workout.items.length, 'exercise')}
           role="group"
@@ -69,9 +77,9 @@ export function ResultFrame({
           }
         >
           <RowGroup>{rows}</RowGroup>
-          {footnote !== undefined && (
+          {workout.description !== '' && (
             <Text variant="detail" color="textSecondary">
-              {footnote}
+              {workout.description}
             </Text>
           )}
         </Section>
