@@ -95,6 +95,7 @@ const FIRST_HIT_CASES: Record<string, [query: string, expectedId: string][]> = {
     ['1. Bench press 5x5 @ 80%', 'barbell-bench-press'],
     ['squat warm-up', 'barbell-back-squat'],
     ['deadlift top set RPE 8', 'barbell-deadlift'],
+    ['Lat pulldown medium grip', 'lat-pulldown'],
     ['my favourite hammer curl', 'dumbbell-hammer-curl'],
   ],
   'accents, emoji and stray spaces': [
@@ -130,6 +131,12 @@ describe('results', () => {
     expect(searchIds('push-up')).toEqual(
       expect.arrayContaining(['diamond-push-up', 'pike-push-up']),
     );
+  });
+
+  it('list a match in the name before a match in an alias', () => {
+    const ids = searchIds('press');
+
+    expect(ids.indexOf('leg-press')).toBeLessThan(ids.indexOf('push-up'));
   });
 
   it('omit a synonym of an unfinished word that has a direct completion', () => {

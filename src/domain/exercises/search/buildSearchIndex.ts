@@ -17,6 +17,8 @@ const EQUIPMENT_TERM_WEIGHT = 3;
 const MAJOR_TERM_WEIGHT = 2.75;
 const DEFAULT_TERM_WEIGHT = 2;
 const MINOR_TERM_WEIGHT = 1.25;
+/** For terms that mean little without the word before them, as in "pull-up" or "wide grip". */
+const SUFFIX_TERM_WEIGHTS = { up: 1.25, grip: 0.4 };
 
 export type IndexedExercise = {
   exercise: Exercise;
@@ -100,8 +102,8 @@ function collectTermWeights(entries: IndexedExercise[]): Map<string, number> {
   for (const term of findMovementTerms(entries)) weights.set(term, MOVEMENT_TERM_WEIGHT);
   for (const term of equipmentTerms) weights.set(term, EQUIPMENT_TERM_WEIGHT);
   for (const term of MINOR_TERMS) weights.set(term, MINOR_TERM_WEIGHT);
-  // "Up" ends many names, but "pull" or "sit" is what says which movement it is.
-  return weights.set('up', MINOR_TERM_WEIGHT);
+  for (const [term, weight] of Object.entries(SUFFIX_TERM_WEIGHTS)) weights.set(term, weight);
+  return weights;
 }
 
 function toMovementKey(terms: string[]): string {

@@ -22,6 +22,7 @@ export const SYNONYMS: ReadonlyMap<string, string> = new Map(
     bw: 'bodyweight',
     calve: 'calf',
     cg: 'close grip',
+    cybex: 'machine',
     db: 'dumbbell',
     declined: 'decline',
     deltoid: 'delt',
@@ -35,7 +36,6 @@ export const SYNONYMS: ReadonlyMap<string, string> = new Map(
     kb: 'kettlebell',
     laying: 'lying',
     legged: 'leg',
-    lever: 'machine',
     leverage: 'machine',
     med: 'medicine',
     narrow: 'close',
@@ -44,6 +44,7 @@ export const SYNONYMS: ReadonlyMap<string, string> = new Map(
     one: 'single',
     pause: 'paused',
     pectoral: 'chest',
+    physioball: 'stability ball',
     posterior: 'rear',
     pressdown: 'pushdown',
     pronated: 'overhand',
@@ -62,6 +63,7 @@ export const SYNONYMS: ReadonlyMap<string, string> = new Map(
     supine: 'lying',
     suspended: 'suspension',
     swiss: 'stability',
+    technogym: 'machine',
     trx: 'suspension',
     unilateral: 'single',
     wg: 'wide grip',
@@ -71,7 +73,7 @@ export const SYNONYMS: ReadonlyMap<string, string> = new Map(
 /** Grammar and training-log notes, which say nothing about which exercise is meant. */
 export const STOP_WORDS: ReadonlySet<string> = new Set([
   ...'a and for in of on per the to with'.split(' '),
-  ...'attachment exercise resistance'.split(' '),
+  ...'attachment exercise outdoor resistance road'.split(' '),
   ...'day heavy light max min rep rir rpe sec set slow top'.split(' '),
 ]);
 
@@ -123,6 +125,7 @@ export const BODY_REGION_TERMS: ReadonlySet<string> = new Set(['ab', 'arm', 'leg
 export const PATTERN_TERMS: Partial<Record<Exercise['pattern'], string[]>> = {
   conditioning: ['cardio', 'conditioning'],
   olympicLift: ['olympic'],
+  shoulderRotation: ['rotator', 'cuff'],
   shrug: ['trap'],
   trunkLateral: ['oblique'],
   trunkRotation: ['oblique'],

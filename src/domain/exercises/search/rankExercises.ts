@@ -15,6 +15,8 @@ const NAMED_FAMILY_BONUS = 3.25;
 const WORD_ORDER_BONUS = 0.02;
 /** For the name that the list displays, as opposed to an alias. */
 const DISPLAYED_NAME_BONUS = 0.1;
+/** For a displayed name with a query term: "press" lists presses before the "Press-Up" alias. */
+const VISIBLE_MATCH_BONUS = 0.6;
 /** For a displayed name that starts as the query does: "pul" is on the way to "Pull-Up". */
 const SAME_START_BONUS = 0.15;
 const POPULARITY_BONUS = 0.3;
@@ -99,7 +101,10 @@ function scoreRelevance(
     (name, position) =>
       scoreName(name, matches, query, index) + (position === 0 ? DISPLAYED_NAME_BONUS : 0),
   );
-  return Math.max(...nameScores);
+  const isMatchVisible = names[0]?.some((term) =>
+    query.terms.some(({ candidates }) => candidates.has(term)),
+  );
+  return Math.max(...nameScores) + (isMatchVisible ? VISIBLE_MATCH_BONUS : 0);
 }
 
 /** Returns the families of the movement in a query such as "Leg Extension (Cable)". */
@@ -110,8 +115,8 @@ function findNamedFamilies(queryTerms: QueryTerm[], index: SearchIndex): string[
   return terms.some((term) => LOAD_TERMS.has(term)) ? index.findFamilies(terms) : [];
 }
 
-function startsLikeQuery({ names }: IndexedExercise, [firstQueryTerm]: QueryTerm[]): boolean {
-  return firstQueryTerm?.candidates.has(names[0]?.[0] ?? '') ?? false;
+function startsLikeQuery({ names: [name = []] }: IndexedExercise, terms: QueryTerm[]): boolean {
+  return terms[0]?.candidates.has(name[0] ?? '') ?? false;
 }
 
 /** Returns the best match, then every exercise that matches about as much of the query. */
