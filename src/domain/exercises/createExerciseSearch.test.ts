@@ -74,6 +74,7 @@ const FIRST_HIT_CASES: Record<string, [query: string, expectedId: string][]> = {
     ['Pull Up (Bodyweight)', 'pull-up'],
     ['Bench Press - Close Grip (Barbell)', 'close-grip-barbell-bench-press'],
     ['Lat Pulldown - Underhand (Cable)', 'reverse-grip-lat-pulldown'],
+    ['Cable Front Lat Pulldown (Close Grip)', 'close-grip-lat-pulldown'],
     ['resistance band curl', 'band-curl'],
   ],
   'equipment that the movement has no variant for': [

@@ -82,8 +82,11 @@ export const MINOR_TERMS: ReadonlySet<string> = new Set(
   'alternating arm bar bodyweight flat full grip kneeling lying seated standing'.split(' '),
 );
 
-/** Words that turn one movement into another: a reverse fly is not a fly. */
-export const MAJOR_TERMS = 'calf front lateral overhead rear reverse tricep wrist'.split(' ');
+/** Words that select another movement or grip: a reverse fly is not a fly. */
+export const MAJOR_TERMS = [
+  ...'calf front lateral overhead rear reverse tricep wrist'.split(' '),
+  ...'close neutral underhand wide'.split(' '),
+];
 
 /** Words that say how a movement is loaded, not which movement it is. */
 export const LOAD_TERMS: ReadonlySet<string> = new Set([
