@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useEffect } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { type InputComponent, InputComponentContext } from '../InputBox';
@@ -13,14 +14,24 @@ import type { SheetLayerProps } from './types';
  */
 export function SheetLayer({ onClose, children }: SheetLayerProps) {
   useSheetRegistration();
+  const closeSheet = useEffectEvent(onClose);
+  const pathname = usePathname();
+  const [initialPathname] = useState(pathname);
+
+  // The portal lies above every screen, so it would cover one that an incoming link opens.
+  useEffect(() => {
+    if (pathname !== initialPathname) {
+      closeSheet();
+    }
+  }, [initialPathname, pathname]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <Portal>
