@@ -41,6 +41,8 @@ export function InputBox({
   const props: InputProps & { 'aria-invalid': boolean } = {
     ...inputProps,
     'aria-invalid': isInvalid,
+    // A multiline input grows instead. iOS moves it above the keyboard only if it does not scroll.
+    scrollEnabled: !inputProps.multiline,
     placeholderTextColor: palette.textSecondary,
     style: [styles.input, inputProps.multiline && styles.multiline],
     onFocus(event) {

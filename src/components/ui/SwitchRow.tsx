@@ -23,7 +23,8 @@ export function SwitchRow({ title, subtitle, value, onChange, disabled }: Switch
       subtitle={subtitle}
       trailing={
         <Switch
-          aria-label={title}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

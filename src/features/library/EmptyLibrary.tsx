@@ -48,7 +48,7 @@ export function EmptyLibrary({ isFilteredOut, hint, onClearFilters }: EmptyLibra
     );
   }
   return (
-    <View role="progressbar" aria-label="Loading your library" style={styles.skeletons}>
+    <View accessible role="progressbar" aria-label="Loading your library" style={styles.skeletons}>
       <Skeleton height={88} />
       <Skeleton height={88} />
       <Skeleton height={88} />
