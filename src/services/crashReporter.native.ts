@@ -2,7 +2,14 @@ import { getCrashlytics, recordError, setUserId } from '@react-native-firebase/c
 
 import type { CrashReporter } from './types';
 
-// Creating the instance installs the handlers for uncaught errors and unhandled rejections.
+declare const HermesInternal: {
+  enablePromiseRejectionTracker?(options: {
+    allRejections: boolean;
+    onUnhandled(rejectionId: number, reason: unknown): void;
+  }): void;
+};
+
+// Creating the instance installs the handler for uncaught errors.
 const crashlytics = getCrashlytics();
 
 export const crashReporter: CrashReporter = {
@@ -13,3 +20,9 @@ export const crashReporter: CrashReporter = {
     recordError(crashlytics, error instanceof Error ? error : new Error(String(error)));
   },
 };
+
+// The library tracks rejections only in the `promise` polyfill, which Hermes does not use.
+HermesInternal.enablePromiseRejectionTracker?.({
+  allRejections: true,
+  onUnhandled: (_rejectionId, reason) => crashReporter.recordError(reason),
+});
