@@ -32,6 +32,13 @@ async function convertToJpeg(asset: ImagePicker.ImagePickerAsset): Promise<strin
   return uri;
 }
 
+/** On Android 9 and earlier, `launchCameraAsync` asks for the storage permission by itself. */
+function isPermissionError(error: unknown): boolean {
+  return (
+    error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS'
+  );
+}
+
 async function pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
   const launchPicker =
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
@@ -47,8 +54,8 @@ async function pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
     const uri = await convertToJpeg(asset);
     const isTooLarge = (await readFileSize(uri)) > PHOTO_LIMITS.maxBytes;
     return isTooLarge ? { kind: 'tooLarge' } : { kind: 'picked', uri };
-  } catch {
-    return { kind: 'unreadable' };
+  } catch (error) {
+    return { kind: isPermissionError(error) ? 'denied' : 'unreadable' };
   }
 }
 
