@@ -23,13 +23,15 @@ const FIREBASE_PLUGINS: Plugins = [
     'expo-build-properties',
     { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
   ],
+  // Mods run in reverse order, so this message precedes the library's own.
+  './scripts/withFirebaseFileCheck.ts',
 ];
 
 function parseHttpsOrigin(settingName: string, value: string | undefined): URL {
   const url = value && URL.canParse(value) ? new URL(value) : null;
   if (url?.protocol !== 'https:' || url.pathname !== '/') {
     throw new Error(
-      `${settingName} must be an https origin such as https://setfolk.example for a phone build; received ${value ?? 'no value'}.`,
+      `${settingName} must be an https origin such as https://setfolk.example for a phone build; received ${value || 'no value'}.`,
     );
   }
   return url;
@@ -38,8 +40,7 @@ function parseHttpsOrigin(settingName: string, value: string | undefined): URL {
 function createPhoneConfig(config: PartialConfig): PartialConfig {
   const { API_URL, PUBLIC_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
   const apiUrl = parseHttpsOrigin('API_URL', API_URL);
-  const linkHost = parseHttpsOrigin('PUBLIC_URL', PUBLIC_URL ?? API_URL).hostname;
-  const hasFirebaseFiles = Boolean(GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST);
+  const linkHost = parseHttpsOrigin('PUBLIC_URL', PUBLIC_URL || API_URL).hostname;
 
   return {
     ...config,
@@ -68,11 +69,7 @@ function createPhoneConfig(config: PartialConfig): PartialConfig {
       ],
       googleServicesFile: GOOGLE_SERVICES_JSON,
     },
-    plugins: [
-      ...(config.plugins ?? []),
-      ...SPLASH_PLUGINS,
-      ...(hasFirebaseFiles ? FIREBASE_PLUGINS : []),
-    ],
+    plugins: [...(config.plugins ?? []), ...SPLASH_PLUGINS, ...FIREBASE_PLUGINS],
   };
 }
 
