@@ -1,0 +1,124 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+
+import { photoPicker } from '@/services/photoPicker';
+import { photoStore } from '@/services/photoStore';
+
+import { fetchCollection } from '../stand-ins/records';
+import { launchApp, setUpMemberPhone } from './support/launchApp';
+import { fillInput, pressControl } from './support/steps';
+
+jest.mock('expo-image-picker');
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+const PICKED_PHOTO: ImagePicker.ImagePickerResult = {
+  canceled: false,
+  assets: [{ uri: 'file:///original.heic', width: 3000, height: 4000 }],
+};
+
+const resizeImage = jest.fn();
+
+/** Like the manipulator, writes its result to the cache directory. */
+async function saveImage() {
+  const file = new File(Paths.cache, 'resized.jpg');
+  file.write('jpeg');
+  return { uri: file.uri };
+}
+
+function setCameraPermission(granted: boolean): void {
+  jest
+    .mocked(ImagePicker.requestCameraPermissionsAsync)
+    .mockResolvedValue({ granted } as ImagePicker.CameraPermissionResponse);
+}
+
+async function openBuilder() {
+  const phone = await setUpMemberPhone({ photoPicker, photoStore });
+  await launchApp(phone.services, '/builder');
+  return phone;
+}
+
+async function saveWorkoutWithPhoto(): Promise<void> {
+  await pressControl('Choose photo');
+  await fillInput('Name', 'Push day');
+  await pressControl('Muscle', 'radio');
+  await pressControl('Add exercises');
+  await fillInput('Search exercises', 'push up');
+  await pressControl('Add Push-Up');
+  await pressControl('Done');
+  await pressControl('Beginner', 'radio');
+  await pressControl(/^15/, 'radio');
+  await pressControl('Save');
+}
+
+beforeEach(() => {
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue(PICKED_PHOTO);
+  jest.mocked(ImagePicker.launchCameraAsync).mockResolvedValue(PICKED_PHOTO);
+  (ImageManipulator.manipulate as jest.Mock).mockReturnValue({
+    resize: resizeImage.mockClear(),
+    renderAsync: async () => ({ saveAsync: saveImage, release: jest.fn() }),
+    release: jest.fn(),
+  });
+  // A phone derives the type from the extension, which the library's test double does not.
+  jest.spyOn(File.prototype, 'type', 'get').mockReturnValue('image/jpeg');
+});
+
+test('a workout that is built with a photo reaches the server with it', async () => {
+  const { member } = await openBuilder();
+
+  await saveWorkoutWithPhoto();
+
+  expect(await fetchCollection(member.api, 'workouts')).toMatchObject([
+    { name: 'Push day', photoPath: expect.any(String) },
+  ]);
+  expect(new Directory(Paths.document, 'pending-photos').list()).toEqual([]);
+});
+
+test('a queued photo outlives a restart and an emptied cache directory', async () => {
+  const { services, member, network } = await openBuilder();
+  network.isConnected = false;
+  await saveWorkoutWithPhoto();
+  screen.unmount();
+  Paths.cache.list().forEach((entry) => entry.delete());
+
+  network.isConnected = true;
+  await launchApp(services);
+
+  expect(await fetchCollection(member.api, 'workouts')).toMatchObject([
+    { photoPath: expect.any(String) },
+  ]);
+});
+
+test('a camera photo is resized to a long edge of 1600 px', async () => {
+  setCameraPermission(true);
+  await openBuilder();
+
+  await pressControl('Take photo');
+
+  expect(resizeImage.mock.calls).toEqual([[{ height: 1600 }]]);
+});
+
+test('denied camera permission shows a link that opens Settings', async () => {
+  setCameraPermission(false);
+  await openBuilder();
+
+  await pressControl('Take photo');
+  await pressControl('Open Settings');
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test("refusing the storage prompt of Android 9's camera counts as denied", async () => {
+  setCameraPermission(true);
+  jest
+    .mocked(ImagePicker.launchCameraAsync)
+    .mockRejectedValue(Object.assign(new Error(), { code: 'ERR_USER_REJECTED_PERMISSIONS' }));
+
+  expect(await photoPicker.pickPhoto('camera')).toEqual({ kind: 'denied' });
+});
