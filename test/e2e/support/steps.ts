@@ -16,8 +16,12 @@ export function getInput(scope: Page | Locator, label: string): Locator {
   return scope.getByLabel(label, { exact: true }).filter({ visible: true });
 }
 
+export function getTab(page: Page, name: TabName): Locator {
+  return page.getByRole('navigation').getByRole('tab', { name });
+}
+
 export function openTab(page: Page, name: TabName): Promise<void> {
-  return page.getByRole('navigation').getByRole('tab', { name }).click();
+  return getTab(page, name).click();
 }
 
 /** Opens `path`, signs in through the form, and waits for the first sync response. */
