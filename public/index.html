@@ -22,13 +22,6 @@
       #root {
         display: flex;
       }
-      /* A covered screen or tab keeps its layout. Under the router's `display: none`, a virtualised
-         list measures every row as 0 high, mounts them all and loses its scroll position. */
-      #root [style*='display: none'][aria-hidden='true'],
-      #root [style*='display: none']:has(> [aria-hidden='true']) {
-        display: flex !important;
-        visibility: hidden;
-      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #000;

@@ -1,14 +1,11 @@
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { enableScreens } from 'react-native-screens';
 
 import { AppProviders } from '@/features/shell/AppProviders';
 import type { Services } from '@/services/types';
 
 // AppNavigator hides it once the stored account is loaded.
 void SplashScreen.preventAutoHideAsync();
-// On by default on phones. In a browser it takes inactive tabs out of the keyboard's tab order.
-enableScreens();
 
 const routes = require.context('./app', true, /\.tsx$/);
 

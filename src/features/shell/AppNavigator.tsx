@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
+import { Platform } from 'react-native';
 
 import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
 import { SheetHost } from '@/components/ui/sheet/SheetHost';
@@ -11,9 +12,12 @@ import { selectAuthStatus } from '@/state/auth';
 import { useAppSelector } from '@/state/hooks';
 import { usePalette } from '@/theme/usePalette';
 
+import { CoveredRouteHider } from './CoveredRouteHider';
 import { useDeferredPreload } from './useDeferredPreload';
 
 const PUBLIC_ROUTE_NAMES = ['rules', 'privacy', '+not-found'];
+// In a browser only this presentation leaves covered routes laid out; see CoveredRouteHider.
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 function renderGatedScreen({
   route,
@@ -22,7 +26,11 @@ function renderGatedScreen({
   route: { name: string };
   children: ReactElement;
 }) {
-  return PUBLIC_ROUTE_NAMES.includes(route.name) ? children : <SignInGate>{children}</SignInGate>;
+  return (
+    <CoveredRouteHider>
+      {PUBLIC_ROUTE_NAMES.includes(route.name) ? children : <SignInGate>{children}</SignInGate>}
+    </CoveredRouteHider>
+  );
 }
 
 export function AppNavigator() {
@@ -42,7 +50,11 @@ export function AppNavigator() {
         <SheetHost>
           <Stack
             screenLayout={renderGatedScreen}
-            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
+            screenOptions={{
+              headerShown: false,
+              presentation: PRESENTATION,
+              contentStyle: { backgroundColor: palette.page },
+            }}
           />
         </SheetHost>
       </ConfirmProvider>
