@@ -155,6 +155,23 @@ it('sends the stars that remain after repeated stars and unstars', async () => {
   ]);
 });
 
+it('pairs each version with the same records while a write keeps changing them', async () => {
+  const { owner, fan } = await createScene();
+  const availabilityByVersion = new Map<unknown, Set<boolean>>();
+
+  await runConcurrently(40, async (index) => {
+    await owner.fetchBody('PATCH /me', { isPublic: index % 2 === 0 });
+    const { partitions } = await createDevice(fan).syncOnce();
+    const saves = partitions.find((partition) => partition.collection === 'saves');
+    const seen = availabilityByVersion.get(saves?.version) ?? new Set();
+    availabilityByVersion.set(saves?.version, seen.add(saves?.records[0]?.workout !== null));
+  });
+
+  expect(new Set([...availabilityByVersion.values()].map((seen) => seen.size))).toEqual(
+    new Set([1]),
+  );
+});
+
 it('sends blocked members', async () => {
   const { owner, fan, fansDevice } = await createScene();
   await fan.fetchBody(`PUT /blocks/${owner.usernameLower}`);

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lt, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, ne, sql } from 'drizzle-orm';
 
 import type { SavedWorkout } from '../../../src/domain/library/records';
 import type { Page } from '../../../src/domain/responses';
@@ -120,20 +120,13 @@ export async function removeSave(
   return { saveCount: state?.saveCount ?? 0 };
 }
 
-export function selectSaves(database: Database, condition: SQL) {
-  return database
-    .select({
-      workoutId: saves.workoutId,
-      savedAt: saves.savedAt,
-      name: saves.name,
-      isAvailable: isListedForViewer,
-      workout: workoutFields,
-    })
-    .from(saves)
-    .innerJoin(workouts, eq(workouts.id, saves.workoutId))
-    .where(and(isViewersSave, condition))
-    .orderBy(...SAVE_KEYSET.order);
-}
+export const saveFields = {
+  workoutId: saves.workoutId,
+  savedAt: saves.savedAt,
+  name: saves.name,
+  isAvailable: isListedForViewer,
+  workout: workoutFields,
+};
 
 export function toSavedWorkout({
   isAvailable,
@@ -143,7 +136,12 @@ export function toSavedWorkout({
 }
 
 const selectSavePage = defineQuery((database) =>
-  selectSaves(database, SAVE_KEYSET.isAfterCursor)
+  database
+    .select(saveFields)
+    .from(saves)
+    .innerJoin(workouts, eq(workouts.id, saves.workoutId))
+    .where(and(isViewersSave, SAVE_KEYSET.isAfterCursor))
+    .orderBy(...SAVE_KEYSET.order)
     .limit(PAGE_ROW_LIMIT)
     .prepare('select_save_page'),
 );

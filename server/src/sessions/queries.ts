@@ -15,22 +15,22 @@ import { viewerUid } from '../workouts/visibility';
 
 const SESSION_KEYSET = defineKeyset({ time: sessions.startedAt, id: sessions.id });
 
-export const isViewersSession = eq(sessions.uid, viewerUid);
+export const sessionFields = {
+  id: sessions.id,
+  uid: sessions.uid,
+  workoutId: sessions.workoutId,
+  workoutName: sessions.workoutName,
+  date: sessions.date,
+  startedAt: sessions.startedAt,
+  finishedAt: sessions.finishedAt,
+  sets: sessions.sets,
+  muscleGroups: sessions.muscleGroups,
+  isWorkoutDeleted: sql<boolean>`${deletedWorkouts.id} is not null`,
+};
 
-export function selectSessions(database: Database, condition: SQL | undefined) {
+function selectSessions(database: Database, condition: SQL | undefined) {
   return database
-    .select({
-      id: sessions.id,
-      uid: sessions.uid,
-      workoutId: sessions.workoutId,
-      workoutName: sessions.workoutName,
-      date: sessions.date,
-      startedAt: sessions.startedAt,
-      finishedAt: sessions.finishedAt,
-      sets: sessions.sets,
-      muscleGroups: sessions.muscleGroups,
-      isWorkoutDeleted: sql<boolean>`${deletedWorkouts.id} is not null`,
-    })
+    .select(sessionFields)
     .from(sessions)
     .leftJoin(deletedWorkouts, eq(deletedWorkouts.id, sessions.workoutId))
     .where(condition)
@@ -42,7 +42,7 @@ const selectSession = defineQuery((database) =>
 );
 
 const selectSessionPage = defineQuery((database) =>
-  selectSessions(database, and(isViewersSession, SESSION_KEYSET.isAfterCursor))
+  selectSessions(database, and(eq(sessions.uid, viewerUid), SESSION_KEYSET.isAfterCursor))
     .limit(PAGE_ROW_LIMIT)
     .prepare('select_session_page'),
 );

@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { User } from '../../../src/domain/accounts/account';
 import type { ReceivedShare } from '../../../src/domain/library/records';
@@ -23,27 +23,25 @@ export const isSharedWithViewer = and(
   isNotBlockedByViewer(workouts.ownerUid),
 );
 
-export function selectShares(database: Database, condition?: SQL) {
-  return database
-    .select({
-      workoutId: shares.workoutId,
-      fromUsername: users.username,
-      sentAt: shares.sentAt,
-      workout: workoutFields,
-    })
-    .from(shares)
-    .innerJoin(workouts, eq(workouts.id, shares.workoutId))
-    .innerJoin(users, eq(users.uid, shares.senderUid))
-    .where(and(isSharedWithViewer, condition))
-    .orderBy(...SHARE_KEYSET.order);
-}
+export const shareFields = {
+  workoutId: shares.workoutId,
+  fromUsername: users.username,
+  sentAt: shares.sentAt,
+  workout: workoutFields,
+};
 
-export function maskShares(rows: ReceivedShare[], viewer: User): ReceivedShare[] {
-  return rows.map((share) => ({ ...share, workout: maskHiddenReason(share.workout, viewer) }));
+export function maskShare(share: ReceivedShare, viewer: User): ReceivedShare {
+  return { ...share, workout: maskHiddenReason(share.workout, viewer) };
 }
 
 const selectSharePage = defineQuery((database) =>
-  selectShares(database, SHARE_KEYSET.isAfterCursor)
+  database
+    .select(shareFields)
+    .from(shares)
+    .innerJoin(workouts, eq(workouts.id, shares.workoutId))
+    .innerJoin(users, eq(users.uid, shares.senderUid))
+    .where(and(isSharedWithViewer, SHARE_KEYSET.isAfterCursor))
+    .orderBy(...SHARE_KEYSET.order)
     .limit(PAGE_ROW_LIMIT)
     .prepare('select_share_page'),
 );
@@ -54,7 +52,8 @@ export async function listShares(
   cursor = FIRST_CURSOR,
 ): Promise<Page<ReceivedShare>> {
   const rows = await selectSharePage(database).execute({ viewerUid: viewer.uid, ...cursor });
-  return toPage(maskShares(rows, viewer), (share) => ({ time: share.sentAt, id: share.workoutId }));
+  const maskedShares = rows.map((share) => maskShare(share, viewer));
+  return toPage(maskedShares, (share) => ({ time: share.sentAt, id: share.workoutId }));
 }
 
 export async function addShare(

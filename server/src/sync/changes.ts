@@ -10,7 +10,7 @@ import {
 } from '../../../src/domain/sync/partition';
 import type { Database } from '../db/database';
 import { SERVER_LIMITS } from '../limits';
-import { listDigests, type PartitionDigest } from './digests';
+import { listDigests, type PartitionDigest, toVersion } from './digests';
 import { RECORD_LOADERS } from './records';
 
 type Versions = ChangesRequest['versions'];
@@ -62,24 +62,17 @@ function takeWithinBudget(digests: PartitionDigest[]): PartitionDigest[] {
 async function loadPartitions(
   database: Database,
   viewer: User,
-  digests: PartitionDigest[],
+  collection: CollectionName,
+  buckets: string[],
 ): Promise<Partition[]> {
-  const partitions: Partition[] = [];
-  for (const collection of new Set(digests.map((digest) => digest.collection))) {
-    const collectionDigests = digests.filter((digest) => digest.collection === collection);
-    const buckets = collectionDigests.map((digest) => digest.bucket);
-    const recordsByBucket = await RECORD_LOADERS[collection](database, viewer, buckets);
-    for (const { bucket, version } of collectionDigests) {
-      // TypeScript cannot relate `collection` to its loader's record type.
-      partitions.push({
-        collection,
-        bucket,
-        version,
-        records: recordsByBucket[bucket] ?? [],
-      } as Partition);
-    }
-  }
-  return partitions;
+  const entries = await RECORD_LOADERS[collection](database, viewer, buckets);
+  return buckets.map((bucket) => {
+    const bucketEntries = entries.filter((entry) => entry.bucket === bucket);
+    const version = toVersion(bucketEntries.map((entry) => entry.hash));
+    const records = bucketEntries.map((entry) => entry.record);
+    // TypeScript cannot relate `collection` to its loader's record type.
+    return { collection, bucket, version, records } as Partition;
+  });
 }
 
 export async function listChanges(
@@ -87,17 +80,14 @@ export async function listChanges(
   viewer: User,
   heldVersions: Versions,
 ): Promise<Pick<Changes, 'partitions' | 'hasMore'>> {
-  // Most calls find nothing new, and need no transaction.
-  if (findChangedPartitions(await listDigests(database, viewer.uid), heldVersions).length === 0) {
-    return { partitions: [], hasMore: false };
+  const changed = findChangedPartitions(await listDigests(database, viewer.uid), heldVersions);
+  const batch = takeWithinBudget(changed);
+  const partitions = [];
+  for (const collection of new Set(batch.map((digest) => digest.collection))) {
+    const buckets = batch
+      .filter((digest) => digest.collection === collection)
+      .map((digest) => digest.bucket);
+    partitions.push(...(await loadPartitions(database, viewer, collection, buckets)));
   }
-  // One snapshot, so that each version describes exactly the records sent with it.
-  return database.transaction(
-    async (snapshot) => {
-      const changed = findChangedPartitions(await listDigests(snapshot, viewer.uid), heldVersions);
-      const partitions = await loadPartitions(snapshot, viewer, takeWithinBudget(changed));
-      return { partitions, hasMore: partitions.length < changed.length };
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+  return { partitions, hasMore: batch.length < changed.length };
 }

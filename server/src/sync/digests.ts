@@ -1,14 +1,15 @@
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import { unionAll } from 'drizzle-orm/pg-core';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
 
 import { type CollectionName, SINGLE_BUCKET } from '../../../src/domain/sync/partition';
 import { type Database, defineQuery } from '../db/database';
 import { blocks, deletedWorkouts, saves, sessions, shares, stars, workouts } from '../db/schema';
 import { isFeatured, RANK_KEYSET } from '../discover/queries';
 import { SERVER_LIMITS } from '../limits';
-import { isViewersSession } from '../sessions/queries';
 import { isSharedWithViewer, SHARE_KEYSET } from '../shares/queries';
 import { isListedForViewer, viewerUid } from '../workouts/visibility';
+
+/* Each record has a 64-bit hash of its state. A partition's version is the XOR of those hashes. */
 
 export type PartitionDigest = {
   collection: CollectionName;
@@ -16,8 +17,6 @@ export type PartitionDigest = {
   version: string | null;
   recordCount: number;
 };
-
-const singleBucket = sql`${SINGLE_BUCKET}`.inlineParams();
 
 /** All that can change on a workout, apart from its counts. `updatedAt` stands for the content. */
 const WORKOUT_STATE = [
@@ -31,86 +30,102 @@ const WORKOUT_STATE = [
 ];
 const WORKOUT_STATE_WITH_COUNTS = [...WORKOUT_STATE, workouts.saveCount, workouts.completeCount];
 
+const singleBucket = sql`${SINGLE_BUCKET}`.inlineParams();
 /** The SQL form of the domain's `getWorkoutBucket`. */
-export function toWorkoutBucket(workoutId: SQLWrapper): SQL {
-  return sql`left(${workoutId}::text, 1)`;
-}
+const workoutBucket = sql`left(${workouts.id}::text, 1)`;
 
-/** Returns the fields that stand for one record: its partition and a 64-bit hash of `state`. */
-function describeRecord(collection: CollectionName, bucket: SQLWrapper, state: SQLWrapper[]) {
+function describeEntry(key: SQLWrapper, bucket: SQLWrapper, state: SQLWrapper[]) {
+  // A row's hash is linear in its fields, so the same change to two records could cancel out in
+  // the XOR. Using it as the seed of a second hash prevents that.
+  const hash = sql<string>`hashint8extended(0, hash_record_extended(row${state}, 0))`;
   return {
-    collection: sql<CollectionName>`${sql`${collection}`.inlineParams()}::text`.as('collection'),
+    key: sql`${key}`.as('key'),
     bucket: sql<string>`${bucket}::text`.as('bucket'),
-    hash: sql`hash_record_extended(row${state}, 0)`.as('hash'),
+    hash: hash.as('hash'),
   };
 }
 
-function selectRecordHashes(database: Database) {
-  return unionAll(
-    database
-      .select(describeRecord('workouts', toWorkoutBucket(workouts.id), WORKOUT_STATE_WITH_COUNTS))
-      .from(workouts)
-      .where(eq(workouts.ownerUid, viewerUid)),
-    database
-      .select(
-        describeRecord('saves', toWorkoutBucket(workouts.id), [
-          ...WORKOUT_STATE,
-          saves.savedAt,
-          isListedForViewer,
-        ]),
-      )
-      .from(saves)
-      .innerJoin(workouts, eq(workouts.id, saves.workoutId))
-      .where(eq(saves.uid, viewerUid)),
-    database
-      .select(describeRecord('featured', toWorkoutBucket(workouts.id), WORKOUT_STATE_WITH_COUNTS))
-      .from(workouts)
-      .where(and(isFeatured, isListedForViewer))
-      .orderBy(...RANK_KEYSET.order)
-      .limit(SERVER_LIMITS.maxSyncedFeatured),
-    database
-      .select(describeRecord('sessions', sessions.month, [sessions.id, deletedWorkouts.id]))
-      .from(sessions)
-      .leftJoin(deletedWorkouts, eq(deletedWorkouts.id, sessions.workoutId))
-      .where(isViewersSession),
-    database
-      .select(describeRecord('stars', singleBucket, [stars.exerciseId, stars.savedAt]))
-      .from(stars)
-      .where(eq(stars.uid, viewerUid)),
-    database
-      .select(
-        describeRecord('shares', singleBucket, [...WORKOUT_STATE, shares.senderUid, shares.sentAt]),
-      )
-      .from(shares)
-      .innerJoin(workouts, eq(workouts.id, shares.workoutId))
-      .where(isSharedWithViewer)
-      .orderBy(...SHARE_KEYSET.order)
-      .limit(SERVER_LIMITS.maxSyncedShares),
-    database
-      .select(describeRecord('blocks', singleBucket, [blocks.blockedUid, blocks.blockedAt]))
-      .from(blocks)
-      .where(eq(blocks.uid, viewerUid)),
-  );
+const builder = new QueryBuilder({ casing: 'snake_case' });
+
+/** Subqueries that say which records each collection holds for the viewer. */
+export const ENTRIES = {
+  workouts: builder
+    .select(describeEntry(workouts.id, workoutBucket, WORKOUT_STATE_WITH_COUNTS))
+    .from(workouts)
+    .where(eq(workouts.ownerUid, viewerUid))
+    .as('entries'),
+  saves: builder
+    .select(
+      describeEntry(workouts.id, workoutBucket, [
+        ...WORKOUT_STATE,
+        saves.savedAt,
+        isListedForViewer,
+      ]),
+    )
+    .from(saves)
+    .innerJoin(workouts, eq(workouts.id, saves.workoutId))
+    .where(eq(saves.uid, viewerUid))
+    .as('entries'),
+  featured: builder
+    .select(describeEntry(workouts.id, workoutBucket, WORKOUT_STATE_WITH_COUNTS))
+    .from(workouts)
+    .where(and(isFeatured, isListedForViewer))
+    .orderBy(...RANK_KEYSET.order)
+    .limit(SERVER_LIMITS.maxSyncedFeatured)
+    .as('entries'),
+  sessions: builder
+    .select(describeEntry(sessions.id, sessions.month, [sessions.id, deletedWorkouts.id]))
+    .from(sessions)
+    .leftJoin(deletedWorkouts, eq(deletedWorkouts.id, sessions.workoutId))
+    .where(eq(sessions.uid, viewerUid))
+    .as('entries'),
+  stars: builder
+    .select(describeEntry(stars.exerciseId, singleBucket, [stars.exerciseId, stars.savedAt]))
+    .from(stars)
+    .where(eq(stars.uid, viewerUid))
+    .as('entries'),
+  shares: builder
+    .select(
+      describeEntry(workouts.id, singleBucket, [...WORKOUT_STATE, shares.senderUid, shares.sentAt]),
+    )
+    .from(shares)
+    .innerJoin(workouts, eq(workouts.id, shares.workoutId))
+    .where(isSharedWithViewer)
+    .orderBy(...SHARE_KEYSET.order)
+    .limit(SERVER_LIMITS.maxSyncedShares)
+    .as('entries'),
+  blocks: builder
+    .select(describeEntry(blocks.blockedUid, singleBucket, [blocks.blockedUid, blocks.blockedAt]))
+    .from(blocks)
+    .where(eq(blocks.uid, viewerUid))
+    .as('entries'),
+} satisfies Record<CollectionName, unknown>;
+
+/** Returns the version of a partition from its hashes, or null if it has none. */
+export function toVersion(hashes: string[]): string | null {
+  const combinedHash = hashes.reduce((result, hash) => result ^ BigInt(hash), 0n);
+  return hashes.length > 0 ? BigInt.asUintN(64, combinedHash).toString(36) : null;
 }
 
 const selectDigests = defineQuery((database) => {
-  const records = selectRecordHashes(database).as('records');
-  // A record's hash is linear in its fields, so the same change to two records could cancel out
-  // in the XOR. Hashing it once more, seeded with itself, prevents that.
-  const mixedHash = sql`hashint8extended(${records.hash}, ${records.hash})`;
+  const selects: SQL[] = Object.entries(ENTRIES).map(
+    ([collection, entries]) => sql`
+      select ${collection}::text as collection, bucket, bit_xor(hash) as hash, count(*)::int as size
+      from ${entries} group by bucket`,
+  );
   return database
     .select({
-      collection: records.collection,
-      bucket: records.bucket,
-      version: sql<string>`right(to_hex(bit_xor(${mixedHash})), 12)`,
-      recordCount: sql<number>`count(*)::integer`,
+      collection: sql<CollectionName>`collection`,
+      bucket: sql<string>`bucket`,
+      hash: sql<string>`hash`,
+      recordCount: sql<number>`size`,
     })
-    .from(records)
-    .groupBy(sql`1, 2`)
+    .from(sql`(${sql.join(selects, sql` union all `)}) digests`)
     .prepare('select_digests');
 });
 
 /** Returns a digest of each of the member's non-empty partitions, from one statement. */
-export function listDigests(database: Database, uid: string): Promise<PartitionDigest[]> {
-  return selectDigests(database).execute({ viewerUid: uid });
+export async function listDigests(database: Database, uid: string): Promise<PartitionDigest[]> {
+  const rows = await selectDigests(database).execute({ viewerUid: uid });
+  return rows.map(({ hash, ...digest }) => ({ ...digest, version: toVersion([hash]) }));
 }

@@ -1,96 +1,124 @@
-import { and, desc, eq, inArray } from 'drizzle-orm';
-import groupBy from 'lodash/groupBy';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { User } from '../../../src/domain/accounts/account';
+import type { CollectionName, CollectionRecord } from '../../../src/domain/sync/partition';
+import { type Database, defineQuery } from '../db/database';
 import {
-  type CollectionName,
-  type CollectionRecord,
-  getMonthBucket,
-  getWorkoutBucket,
-  SINGLE_BUCKET,
-} from '../../../src/domain/sync/partition';
-import type { Database } from '../db/database';
-import { blocks, saves, sessions, stars, users, workouts } from '../db/schema';
-import { isFeatured, RANK_KEYSET } from '../discover/queries';
-import { SERVER_LIMITS } from '../limits';
-import { selectSaves, toSavedWorkout } from '../saves/queries';
-import { isViewersSession, selectSessions } from '../sessions/queries';
-import { maskShares, selectShares } from '../shares/queries';
-import { isListedForViewer } from '../workouts/visibility';
+  blocks,
+  deletedWorkouts,
+  saves,
+  sessions,
+  shares,
+  stars,
+  users,
+  workouts,
+} from '../db/schema';
+import { saveFields, toSavedWorkout } from '../saves/queries';
+import { sessionFields } from '../sessions/queries';
+import { maskShare, shareFields } from '../shares/queries';
+import { viewerUid } from '../workouts/visibility';
 import { workoutFields } from '../workouts/workoutFields';
-import { toWorkoutBucket } from './digests';
+import { ENTRIES } from './digests';
 
-/** Resolves to the viewer's records by bucket, for `buckets` at least. */
-type RecordLoader<Name extends CollectionName> = (
+/*
+ * Each query returns a record together with its hash. Both then come from one snapshot, so a
+ * version always describes exactly the records that are sent with it.
+ */
+
+type Entry = { bucket: string; hash: string };
+
+// Every subquery in ENTRIES has these three columns.
+const { key, bucket, hash } = ENTRIES.workouts;
+const isInBuckets = sql`${bucket} = any(${sql.placeholder('buckets')})`;
+
+function defineWorkoutQuery(collection: 'workouts' | 'featured') {
+  return defineQuery((database) =>
+    database
+      .select({ bucket, hash, ...workoutFields })
+      .from(ENTRIES[collection])
+      .innerJoin(workouts, eq(workouts.id, key))
+      .where(isInBuckets)
+      .prepare(`sync_${collection}`),
+  );
+}
+
+const selectSaves = defineQuery((database) =>
+  database
+    .select({ bucket, hash, ...saveFields })
+    .from(ENTRIES.saves)
+    .innerJoin(saves, and(eq(saves.uid, viewerUid), eq(saves.workoutId, key)))
+    .innerJoin(workouts, eq(workouts.id, key))
+    .where(isInBuckets)
+    .prepare('sync_saves'),
+);
+
+const selectSessions = defineQuery((database) =>
+  database
+    .select({ bucket, hash, ...sessionFields })
+    .from(ENTRIES.sessions)
+    .innerJoin(sessions, eq(sessions.id, key))
+    .leftJoin(deletedWorkouts, eq(deletedWorkouts.id, sessions.workoutId))
+    .where(isInBuckets)
+    .prepare('sync_sessions'),
+);
+
+const selectStars = defineQuery((database) =>
+  database
+    .select({ bucket, hash, exerciseId: stars.exerciseId, savedAt: stars.savedAt })
+    .from(ENTRIES.stars)
+    .innerJoin(stars, and(eq(stars.uid, viewerUid), eq(stars.exerciseId, key)))
+    .prepare('sync_stars'),
+);
+
+const selectShares = defineQuery((database) =>
+  database
+    .select({ bucket, hash, ...shareFields })
+    .from(ENTRIES.shares)
+    .innerJoin(shares, and(eq(shares.recipientUid, viewerUid), eq(shares.workoutId, key)))
+    .innerJoin(workouts, eq(workouts.id, key))
+    .innerJoin(users, eq(users.uid, shares.senderUid))
+    .prepare('sync_shares'),
+);
+
+const selectBlocks = defineQuery((database) =>
+  database
+    .select({ bucket, hash, username: users.username, blockedAt: blocks.blockedAt })
+    .from(ENTRIES.blocks)
+    .innerJoin(blocks, and(eq(blocks.uid, viewerUid), eq(blocks.blockedUid, key)))
+    .innerJoin(users, eq(users.uid, key))
+    .prepare('sync_blocks'),
+);
+
+type RecordLoader<Value> = (
   database: Database,
   viewer: User,
   buckets: string[],
-) => Promise<Record<string, CollectionRecord<Name>[]>>;
+) => Promise<(Entry & { record: Value })[]>;
 
-/** One query a collection, in the order in which a device receives them. */
-export const RECORD_LOADERS: { [Name in CollectionName]: RecordLoader<Name> } = {
-  async blocks(database, { uid }) {
-    const rows = await database
-      .select({ username: users.username, blockedAt: blocks.blockedAt })
-      .from(blocks)
-      .innerJoin(users, eq(users.uid, blocks.blockedUid))
-      .where(eq(blocks.uid, uid))
-      .orderBy(desc(blocks.blockedAt));
-    return { [SINGLE_BUCKET]: rows };
+function createLoader<Row extends Entry, Value>(
+  getQuery: (database: Database) => {
+    execute(values: { viewerUid: string; buckets: string[] }): Promise<Row[]>;
   },
+  toRecord: (row: Row, viewer: User) => Value,
+): RecordLoader<Value> {
+  return async (database, viewer, buckets) => {
+    const rows = await getQuery(database).execute({ viewerUid: viewer.uid, buckets });
+    // The response schema drops `bucket` and `hash` from the record.
+    return rows.map((row) => ({
+      bucket: row.bucket,
+      hash: row.hash,
+      record: toRecord(row, viewer),
+    }));
+  };
+}
 
-  async stars(database, { uid }) {
-    const rows = await database
-      .select({ exerciseId: stars.exerciseId, savedAt: stars.savedAt })
-      .from(stars)
-      .where(eq(stars.uid, uid))
-      .orderBy(desc(stars.savedAt));
-    return { [SINGLE_BUCKET]: rows };
-  },
-
-  async shares(database, viewer) {
-    const rows = await selectShares(database)
-      .limit(SERVER_LIMITS.maxSyncedShares)
-      .execute({ viewerUid: viewer.uid });
-    return { [SINGLE_BUCKET]: maskShares(rows, viewer) };
-  },
-
-  async workouts(database, { uid }, buckets) {
-    const rows = await database
-      .select(workoutFields)
-      .from(workouts)
-      .where(and(eq(workouts.ownerUid, uid), inArray(toWorkoutBucket(workouts.id), buckets)))
-      .orderBy(desc(workouts.createdAt));
-    return groupBy(rows, (workout) => getWorkoutBucket(workout.id));
-  },
-
-  async featured(database, { uid }, buckets) {
-    const mostSavedIds = database
-      .select({ id: workouts.id })
-      .from(workouts)
-      .where(and(isFeatured, isListedForViewer))
-      .orderBy(...RANK_KEYSET.order)
-      .limit(SERVER_LIMITS.maxSyncedFeatured);
-    const rows = await database
-      .select(workoutFields)
-      .from(workouts)
-      .where(
-        and(inArray(workouts.id, mostSavedIds), inArray(toWorkoutBucket(workouts.id), buckets)),
-      )
-      .orderBy(...RANK_KEYSET.order)
-      .execute({ viewerUid: uid });
-    return groupBy(rows, (workout) => getWorkoutBucket(workout.id));
-  },
-
-  async saves(database, { uid }, buckets) {
-    const isInBuckets = inArray(toWorkoutBucket(saves.workoutId), buckets);
-    const rows = await selectSaves(database, isInBuckets).execute({ viewerUid: uid });
-    return groupBy(rows.map(toSavedWorkout), (save) => getWorkoutBucket(save.workoutId));
-  },
-
-  async sessions(database, { uid }, buckets) {
-    const isInBuckets = and(isViewersSession, inArray(sessions.month, buckets));
-    const rows = await selectSessions(database, isInBuckets).execute({ viewerUid: uid });
-    return groupBy(rows, (session) => getMonthBucket(session.date));
-  },
+/** In the order in which a device receives the collections. */
+export const RECORD_LOADERS: { [Name in CollectionName]: RecordLoader<CollectionRecord<Name>> } = {
+  blocks: createLoader(selectBlocks, (block) => block),
+  stars: createLoader(selectStars, (star) => star),
+  shares: createLoader(selectShares, maskShare),
+  workouts: createLoader(defineWorkoutQuery('workouts'), (workout) => workout),
+  featured: createLoader(defineWorkoutQuery('featured'), (workout) => workout),
+  saves: createLoader(selectSaves, toSavedWorkout),
+  sessions: createLoader(selectSessions, (session) => session),
 };
