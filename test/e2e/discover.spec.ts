@@ -112,8 +112,9 @@ test.describe('with five pages of workouts', () => {
     await tile.click({ trial: true });
     const expectedBox = await tile.boundingBox();
     await tile.click();
+    await getButton(page, 'Start').waitFor();
 
-    await getButton(page, 'Go back').click();
+    await page.goBack();
     await openTab(page, 'Profile');
     await getButton(page, 'Find user').waitFor();
     await openTab(page, 'Discover');

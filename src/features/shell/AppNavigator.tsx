@@ -13,6 +13,7 @@ import { useAppSelector } from '@/state/hooks';
 import { usePalette } from '@/theme/usePalette';
 
 import { CoveredRouteHider } from './CoveredRouteHider';
+import { useCompleteHistoryEntry } from './useCompleteHistoryEntry';
 import { useDeferredPreload } from './useDeferredPreload';
 
 const PUBLIC_ROUTE_NAMES = ['rules', 'privacy', '+not-found'];
@@ -36,6 +37,7 @@ function renderGatedScreen({
 export function AppNavigator() {
   const palette = usePalette();
   const isStarted = useAppSelector(selectAuthStatus) !== 'starting';
+  useCompleteHistoryEntry();
   useDeferredPreload();
 
   useEffect(() => {

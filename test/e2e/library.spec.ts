@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+
+import { type Backend, postWorkout } from './support/backend';
+import { expect, test } from './support/fixtures';
+import { expectNoAxeViolations, getButton, getText, openTab, signIn } from './support/steps';
+
+const EMPTY_MESSAGE = 'Save or create a workout to see it here';
+
+async function applyFilters(page: Page, ...labels: string[]) {
+  await getButton(page, 'Filters').click();
+  for (const name of labels) {
+    await page.getByRole('dialog').getByRole('checkbox', { name, exact: true }).click();
+  }
+  await getButton(page, 'Show results').click();
+}
+
+async function openLibraryWithShare(page: Page, backend: Backend) {
+  const sender = await backend.createMember('sender');
+  const recipient = await backend.createMember('recipient');
+  const workout = await postWorkout(sender, { name: 'Try This' });
+  await sender.api.sendWorkout(workout.id, recipient.username);
+  await signIn(page, recipient, '/library');
+}
+
+test('Acceptance check 1: Empty library', async ({ page, member: _member }) => {
+  await openTab(page, 'Library');
+  await expect(getText(page, EMPTY_MESSAGE)).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Exercises' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Exercises', selected: true })).toBeVisible();
+  await expect(getText(page, EMPTY_MESSAGE)).toBeVisible();
+  await expectNoAxeViolations(page);
+});
+
+test('filters narrow the workouts until their chip is removed', async ({ page, backend }) => {
+  const member = await backend.createMember('lifter');
+  await postWorkout(member, { name: 'Quick One', durationMin: 15 });
+  await postWorkout(member, { name: 'Long One', durationMin: 90 });
+  await signIn(page, member, '/library');
+
+  await applyFilters(page, '15 min');
+  await expect(getText(page, /^(Quick|Long) One$/)).toHaveText(['Quick One']);
+
+  await getButton(page, 'Remove 15 min filter').click();
+  await expect(getText(page, 'Long One')).toBeVisible();
+});
+
+test('starred exercises obey only the tags that they have', async ({ page, backend }) => {
+  const member = await backend.createMember('lifter');
+  await member.api.starExercise('push-up');
+  await member.api.starExercise('plank');
+  await signIn(page, member, '/library');
+  await page.getByRole('tab', { name: 'Exercises' }).click();
+
+  await applyFilters(page, 'Chest', '90 min');
+
+  await expect(getText(page, /^(Push-Up|Plank)$/)).toHaveText(['Push-Up']);
+});
+
+test('a shared workout can be dismissed', async ({ page, backend }) => {
+  await openLibraryWithShare(page, backend);
+  await expect(getText(page, 'From @sender')).toBeVisible();
+  await expectNoAxeViolations(page);
+  await getButton(page, 'Options for Try This').click();
+  await expect(getButton(page, 'Dismiss')).toBeVisible();
+  await expectNoAxeViolations(page);
+
+  await getButton(page, 'Dismiss').click();
+
+  await expect(getText(page, EMPTY_MESSAGE)).toBeVisible();
+});
+
+test("blocking a share's sender removes the share", async ({ page, backend }) => {
+  await openLibraryWithShare(page, backend);
+
+  await getButton(page, 'Options for Try This').click();
+  await getButton(page, 'Block @sender').click();
+  await getButton(page, 'Block').click();
+
+  await expect(getText(page, EMPTY_MESSAGE)).toBeVisible();
+});
