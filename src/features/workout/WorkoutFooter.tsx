@@ -2,9 +2,11 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
 import type { User } from '@/domain/accounts/account';
 import { getWorkoutPermissions } from '@/domain/workouts/permissions';
 import type { Workout } from '@/domain/workouts/workout';
@@ -18,26 +20,35 @@ export function WorkoutFooter({ workout, viewer }: { workout: Workout; viewer: U
   const { isSaved, toggleSave } = useSaveToggle(workout);
   const { openEditor } = useOpenBuilder();
   const startWorkout = useStartWorkout();
+  // The builder's Save button, which opens this screen, is at the same position.
+  const { guardStyle, blockTouches } = useDoubleTapGuard({ isInitiallyBlocked: true });
+
+  function handleSavePress() {
+    blockTouches();
+    toggleSave();
+  }
 
   return (
-    <ButtonRow>
-      {canEdit && (
-        <Button
-          label="Edit"
-          icon={Pencil}
-          variant="secondary"
-          onPress={() => openEditor(workout)}
-        />
-      )}
-      {canSave && (
-        <Button
-          label={isSaved ? 'Unsave' : 'Save'}
-          icon={isSaved ? BookmarkCheck : Bookmark}
-          variant="secondary"
-          onPress={toggleSave}
-        />
-      )}
-      <Button label="Start" icon={Play} onPress={() => startWorkout(workout)} />
-    </ButtonRow>
+    <View style={guardStyle}>
+      <ButtonRow>
+        {canEdit && (
+          <Button
+            label="Edit"
+            icon={Pencil}
+            variant="secondary"
+            onPress={() => openEditor(workout)}
+          />
+        )}
+        {canSave && (
+          <Button
+            label={isSaved ? 'Unsave' : 'Save'}
+            icon={isSaved ? BookmarkCheck : Bookmark}
+            variant="secondary"
+            onPress={handleSavePress}
+          />
+        )}
+        <Button label="Start" icon={Play} onPress={() => startWorkout(workout)} />
+      </ButtonRow>
+    </View>
   );
 }

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
+import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -50,7 +51,12 @@ export const PickerResultRow = memo(function PickerResultRow({
             <Icon icon={Check} size={24} color="onAccent" />
           </View>
         ) : (
-          <ExerciseThumbnail muscleGroup={exercise.muscleGroups[0]} />
+          <View>
+            <ExerciseThumbnail muscleGroup={exercise.muscleGroups[0]} />
+            <View style={styles.plusBadge}>
+              <Icon icon={Plus} size={14} color="onAccent" />
+            </View>
+          </View>
         )}
         <View style={styles.text}>
           <Text variant="bodyStrong">{exercise.name}</Text>
@@ -71,18 +77,31 @@ export const PickerResultRow = memo(function PickerResultRow({
 });
 
 const useStyles = createStylesHook((palette) => ({
-  row: { alignItems: 'center', flexDirection: 'row' },
+  row: {
+    alignItems: 'center',
+    borderBottomColor: palette.hairline,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    flexDirection: 'row',
+  },
   main: {
     alignItems: 'center',
     flex: 1,
     flexDirection: 'row',
     gap: SPACE.md,
     // Fits a two-line name, so that new results rarely change the list's layout.
-    minHeight: 72,
+    minHeight: 78,
     outlineOffset: -2,
     paddingVertical: SPACE.xs,
   },
   text: { flex: 1 },
+  plusBadge: {
+    backgroundColor: palette.accent,
+    borderRadius: RADIUS.pill,
+    bottom: -SPACE.xs,
+    padding: 3,
+    position: 'absolute',
+    right: -SPACE.xs,
+  },
   addedMark: {
     alignItems: 'center',
     backgroundColor: palette.accent,
