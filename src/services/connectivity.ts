@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { Connectivity } from './types';
 
@@ -19,3 +19,8 @@ export const connectivity: Connectivity = {
     return () => subscription.remove();
   },
 };
+
+// iOS sends no network event to an app in the background, which could leave it marked as offline.
+if (Platform.OS === 'ios') {
+  connectivity.subscribeToForeground(() => void NetInfo.refresh());
+}
