@@ -1,4 +1,4 @@
-import { expect, jest, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 
@@ -7,7 +7,7 @@ import { linkSharing } from '@/services/linkSharing';
 import { createTestServices } from '../stand-ins/createTestServices';
 import { buildLogin, fetchCollection } from '../stand-ins/records';
 import { launchApp, setUpMemberPhone } from './support/launchApp';
-import { fillInput, pressControl } from './support/steps';
+import { fillInput, pressControl, queryHeading } from './support/steps';
 
 test('signing up leads to Discover', async () => {
   const { username, email, password } = buildLogin();
@@ -71,4 +71,31 @@ test('a switch carries its name in the prop that the native view reads', async (
     'accessibilityLabel',
     'Public profile',
   );
+});
+
+// On a phone a sheet renders in a portal, outside the contexts of its screen.
+describe('a sheet', () => {
+  test('swaps a generated exercise', async () => {
+    const { services } = await setUpMemberPhone();
+    await launchApp(services, '/generate');
+    await pressControl('Generate');
+    const swapLabel: string = screen.getAllByLabelText(/^Swap /)[0]?.props.accessibilityLabel;
+
+    await pressControl(swapLabel);
+    await pressControl("Don't suggest this again");
+
+    expect(screen.queryByLabelText(swapLabel)).toBeNull();
+    expect(queryHeading('Your workout')).toBeVisible();
+  });
+
+  test('duplicates a builder row', async () => {
+    const { services, member } = await setUpMemberPhone();
+    await launchApp(services, `/w/${(await member.addWorkout()).id}`);
+    await pressControl('Edit');
+
+    await pressControl('Options for Push-Up');
+    await pressControl('Duplicate');
+
+    expect(screen.getAllByLabelText('Options for Push-Up')).toHaveLength(2);
+  });
 });

@@ -15,6 +15,7 @@ const UNCOMPILED_PACKAGES = [
   'lucide-react-native',
   'react-redux',
   'standard-navigation',
+  'uuid',
 ];
 
 function createProject({ watchPlugins: _globalOption, ...preset }) {
