@@ -1,16 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { useCallback } from 'react';
 import * as v from 'valibot';
 
 import { writeDocument } from './core/documents';
 import { createAccountThunk } from './core/tasks';
 import type { AppThunk, RootState } from './core/types';
-import { useAppDispatch, useAppSelector } from './hooks';
 import type { Outcome } from './outcome';
 
 type DocumentUpdate<Value> = Value | ((current: Value) => Value);
 
-export type LocalDocument<Value> = {
+type LocalDocument<Value> = {
   selectValue(state: RootState): Value;
   /** Changes the store synchronously, and resolves once the value is on disk. */
   updateValue(update: DocumentUpdate<Value>): AppThunk<Promise<Outcome>>;
@@ -47,15 +45,4 @@ export function defineLocalDocument<Value>(
   }
 
   return { selectValue, updateValue };
-}
-
-/** Like `useState`, for a document. The setter's identity is stable. */
-export function useLocalDocument<Value>(document: LocalDocument<Value>) {
-  const dispatch = useAppDispatch();
-  const value = useAppSelector(document.selectValue);
-  const updateValue = useCallback(
-    (update: DocumentUpdate<Value>) => dispatch(document.updateValue(update)),
-    [dispatch, document],
-  );
-  return [value, updateValue] as const;
 }

@@ -13,7 +13,7 @@ import type { Resolution } from './resolveRefusal';
 import { selectOwnWorkouts } from './workouts';
 
 /** An outbox entry, described for display. */
-export type PendingWrite = {
+type PendingWrite = {
   entryId: string;
   kind: WriteKind;
   /** The id of the workout, exercise or session. */

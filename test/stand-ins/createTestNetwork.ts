@@ -8,7 +8,7 @@ import {
   TIMEOUT_FAILURE,
 } from '@/api/RequestError';
 
-export type EndpointName = keyof Endpoints;
+type EndpointName = keyof Endpoints;
 
 /** Decides the fate of one call. `sendRequest` delivers it to the server. */
 export type Fault = (
