@@ -8,8 +8,6 @@ import { type Environment, parseSettings, type Settings } from './settings';
 
 const MIGRATIONS_DIRECTORY = path.join(__dirname, '../migrations');
 
-export type RunningServer = Awaited<ReturnType<typeof startServer>>;
-
 async function listenOnPort(app: App, { HOST, PORT }: Settings): Promise<string> {
   try {
     return await app.listen({ host: HOST, port: PORT });

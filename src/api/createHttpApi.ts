@@ -7,7 +7,9 @@ import {
   CredentialsSchema,
   DiscoverPageSchema,
   MemberProfileSchema,
+  PhotoPathSchema,
   ReportedWorkoutSchema,
+  SaveCountSchema,
   ServerInfoSchema,
   WorkoutPageSchema,
 } from '@/domain/responses';
@@ -23,8 +25,6 @@ const CataloguePageSchema = v.object({
   version: v.string(),
 });
 const ReportedPageSchema = createPageSchema(ReportedWorkoutSchema);
-const PhotoPathSchema = v.object({ photoPath: v.string() });
-const SaveCountSchema = v.object({ saveCount: v.number() });
 
 function encodeComponent(text: string): string {
   // encodeURIComponent throws on a lone surrogate, which a truncated emoji leaves behind.

@@ -34,6 +34,10 @@ export const ReportedWorkoutSchema = v.object({
   reportCount: v.number(),
 });
 
+export const SaveCountSchema = v.object({ saveCount: v.number() });
+
+export const PhotoPathSchema = v.object({ photoPath: v.string() });
+
 export const ServerInfoSchema = v.object({
   /** The base of share links; null means the API's own address. */
   publicUrl: v.nullable(v.string()),

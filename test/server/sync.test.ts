@@ -172,6 +172,13 @@ it('pairs each version with the same records while a write keeps changing them',
   );
 });
 
+it('sends a record with exactly the fields that its own endpoint gives', async () => {
+  const { owner, id } = await createScene();
+  const [partition] = await createDevice(owner).syncCollection('workouts');
+
+  expect(partition?.records).toEqual([await fetchWorkout(owner, id)]);
+});
+
 it('sends blocked members', async () => {
   const { owner, fan, fansDevice } = await createScene();
   await fan.fetchBody(`PUT /blocks/${owner.usernameLower}`);

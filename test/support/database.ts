@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { dropDatabase, ensureDatabase, findDatabaseServer } from '../../dev/localDatabase';
 
-export type TestDatabase = { url: string; drop: () => Promise<void> };
+type TestDatabase = { url: string; drop: () => Promise<void> };
 
 /** Creates an empty database on DATABASE_URL's server, or else on the local one. */
 export async function createTestDatabase(): Promise<TestDatabase> {

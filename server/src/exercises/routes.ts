@@ -22,7 +22,7 @@ export function registerExerciseRoutes(app: App, { catalogue }: ServerContext): 
     nextCursor: null,
     version,
   };
-  // Encoded once, since compressing the list takes as long as 15 other requests.
+  // Encoded once, since compressing the list costs far more than any other read.
   const json = Buffer.from(JSON.stringify(list));
   const gzippedJson = gzipSync(json);
 

@@ -1,6 +1,7 @@
 import multipart from '@fastify/multipart';
 import * as v from 'valibot';
 
+import { PhotoPathSchema } from '../../../src/domain/responses';
 import { UuidSchema } from '../../../src/domain/scalars';
 import type { App, ServerContext } from '../context';
 import { HttpError } from '../http/HttpError';
@@ -47,7 +48,7 @@ export async function registerPhotoUploadRoutes(
       summary: "Set an own workout's photo from the JPEG in the field `photo`",
       consumes: ['multipart/form-data'],
       params: IdParamsSchema,
-      response: { 200: v.object({ photoPath: v.string() }) },
+      response: { 200: PhotoPathSchema },
     },
     handler: async (request) => {
       const { viewer, params } = request;

@@ -1,13 +1,9 @@
-import * as v from 'valibot';
-
 import { SavedWorkoutSchema } from '../../../src/domain/library/records';
-import { createPageSchema } from '../../../src/domain/responses';
+import { createPageSchema, SaveCountSchema } from '../../../src/domain/responses';
 import type { App, ServerContext } from '../context';
 import { PageQuerySchema } from '../http/pagination';
 import { WorkoutIdParamsSchema } from '../http/schemas';
 import { addSave, listSaves, removeSave } from './queries';
-
-const SaveCountSchema = v.object({ saveCount: v.number() });
 
 export function registerSaveRoutes(app: App, { database }: ServerContext): void {
   app.route({
