@@ -19,7 +19,7 @@ const DISPLAYED_NAME_BONUS = 0.1;
 const VISIBLE_MATCH_BONUS = 0.6;
 /** For a displayed name that starts as the query does: "pul" is on the way to "Pull-Up". */
 const SAME_START_BONUS = 0.15;
-const POPULARITY_BONUS = 0.3;
+const POPULARITY_BONUS = 0.45;
 /** Above any name's score for one term, so that "back" lists the back staples first. */
 const MUSCLE_GROUP_QUERY_SCORE = 10;
 /** A hit is listed if it matches this share of the query weight that the best hit matches. */
