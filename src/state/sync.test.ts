@@ -20,7 +20,12 @@ import { ensureCatalogue, selectExercisesById } from './catalogue';
 import { selectServerInfo } from './device';
 import { selectPendingCount, selectRefusedWrites } from './pendingWrites';
 import { selectSaves } from './saves';
-import { createSession, deleteSession, selectRecentSessions } from './sessions';
+import {
+  createSession,
+  deleteSession,
+  selectMonthSessions,
+  selectRecentSessions,
+} from './sessions';
 import { dismissShare, selectShares } from './shares';
 import { selectStarredExerciseIds, setExerciseStarred } from './stars';
 import { refreshAccount, selectIsOffline } from './sync';
@@ -290,6 +295,25 @@ describe('two tabs on one storage', () => {
     await device.setConnected(true);
     expect(await fetchCollection(member.api, 'stars')).toEqual([]);
     expect(secondTab.select(selectStarredExerciseIds).size).toBe(0);
+  });
+
+  it('hide a session of an old month once the other tab has sent its deletion', async () => {
+    const { device, member } = await setUpMemberDevice();
+    const oldSession = await member.api.createSession(buildSessionInput({ date: '2026-04-15' }));
+    await member.api.createSession(buildSessionInput({ date: '2026-04-16' }));
+    await member.api.createSession(buildSessionInput({ date: '2026-05-15' }));
+    await member.api.createSession(buildSessionInput({ date: '2026-06-15' }));
+    await device.runThunk(refreshAccount());
+    await device.setConnected(false);
+    await device.runThunk(deleteSession(oldSession));
+    const secondTab = await startTestProcess(device.services);
+    device.network.isConnected = true;
+    await secondTab.runThunk(refreshAccount());
+
+    await device.runThunk(setExerciseStarred(PUSH_UP_ID, true));
+    await device.runThunk(refreshAccount());
+
+    expect(device.select(selectMonthSessions, '2026-04')).toMatchObject([{ date: '2026-04-16' }]);
   });
 
   it('report one refusal when both send the same entry', async () => {

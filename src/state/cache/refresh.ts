@@ -13,20 +13,19 @@ import { writePartitions, writeSummary } from './persistence';
 import { fetchWithSaveCounts } from './saveCounts';
 
 function collectVersions({ partitions, monthVersions }: RootState['cache']) {
-  const versions: Record<string, string> = {};
+  const versions = new Map<string, string | null>();
+  for (const [month, version] of Object.entries(monthVersions)) {
+    versions.set(getPartitionKey('sessions', month), version);
+  }
+  // A partition in memory takes precedence, since `monthVersions` may come from another tab.
   for (const collection of Object.keys(partitions) as (keyof typeof partitions)[]) {
     for (const [bucket, { version }] of Object.entries(partitions[collection])) {
-      if (version !== null) {
-        versions[getPartitionKey(collection, bucket)] = version;
-      }
+      versions.set(getPartitionKey(collection, bucket), version);
     }
   }
-  for (const [month, version] of Object.entries(monthVersions)) {
-    if (version !== null) {
-      versions[getPartitionKey('sessions', month)] = version;
-    }
-  }
-  return versions;
+  return Object.fromEntries(
+    [...versions].filter((entry): entry is [string, string] => entry[1] !== null),
+  );
 }
 
 function listSaveableWorkouts({ partitions }: Changes): Workout[] {
