@@ -1,4 +1,4 @@
-import { type Equipment, EQUIPMENT_VALUES, type MuscleGroup } from './tags';
+import { EQUIPMENT_VALUES, hasSameValues, type Equipment, type MuscleGroup } from './tags';
 
 export type TagPreset<Value> = { label: string; values: Value[] };
 
@@ -26,9 +26,5 @@ export function findPreset<Value>(
   presets: readonly TagPreset<Value>[],
   values: readonly Value[],
 ): TagPreset<Value> | undefined {
-  return presets.find(
-    (preset) =>
-      preset.values.length === values.length &&
-      preset.values.every((value) => values.includes(value)),
-  );
+  return presets.find((preset) => hasSameValues(preset.values, values));
 }

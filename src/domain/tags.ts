@@ -49,3 +49,8 @@ export type WorkoutTags = {
   durationMin: DurationMin;
   equipment: Equipment[];
 };
+
+/** Returns whether two lists of distinct tag values are equal in any order. */
+export function hasSameValues<Value>(left: readonly Value[], right: readonly Value[]): boolean {
+  return left.length === right.length && left.every((value) => right.includes(value));
+}

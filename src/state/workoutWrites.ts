@@ -2,6 +2,7 @@ import { RequestError } from '@/api/RequestError';
 import { NAME_TAKEN_MESSAGE } from '@/domain/errors';
 import { isSameContent } from '@/domain/workouts/content';
 import { completeEquipmentTag } from '@/domain/workouts/deriveTags';
+import type { PhotoChange } from '@/domain/workouts/photo';
 import { type Workout, type WorkoutContent, WorkoutContentSchema } from '@/domain/workouts/workout';
 
 import { selectSyncedWorkout } from './cache/selectors';
@@ -14,9 +15,6 @@ import type { Write } from './outbox/entry';
 import { appendWrites } from './outbox/persistence';
 import { StorageFullError } from './storage/createDeviceStorage';
 import { selectCachedWorkout, selectIsNameTaken } from './workouts';
-
-export type PhotoChange =
-  { kind: 'kept' } | { kind: 'removed' } | { kind: 'replaced'; photoId: string };
 
 type WorkoutEdit = {
   workoutId: string;

@@ -1,4 +1,5 @@
 import { findFreeName } from '@/domain/workouts/findFreeName';
+import type { PhotoChange } from '@/domain/workouts/photo';
 import type { Workout } from '@/domain/workouts/workout';
 import { selectRefusedWrites } from '@/state/pendingWrites';
 import { resolveRefusal } from '@/state/resolveRefusal';
@@ -6,12 +7,7 @@ import { saveWorkout, unsaveWorkout } from '@/state/saves';
 import { createSession, deleteSession, selectRecentSessions } from '@/state/sessions';
 import { setExerciseStarred } from '@/state/stars';
 import { selectOwnWorkouts } from '@/state/workouts';
-import {
-  createWorkout,
-  deleteWorkout,
-  type PhotoChange,
-  storeDraftPhoto,
-} from '@/state/workoutWrites';
+import { createWorkout, deleteWorkout, storeDraftPhoto } from '@/state/workoutWrites';
 
 import { buildContent, buildSessionInput } from '../stand-ins/records';
 import { editDisplayedWorkout } from '../stand-ins/signedInDevice';

@@ -8,7 +8,7 @@ import { matchesWorkoutFilters } from '@/domain/filters';
 import { toNameKey, toSearchKey } from '@/domain/text';
 import { changesFeaturedContent, isSameContent } from '@/domain/workouts/content';
 import { completeEquipmentTag } from '@/domain/workouts/deriveTags';
-import { getWorkoutPermissions } from '@/domain/workouts/permissions';
+import { changeEndsFeaturing, getWorkoutPermissions } from '@/domain/workouts/permissions';
 import { PHOTO_LIMITS } from '@/domain/workouts/photo';
 import { type WorkoutContent, WorkoutContentSchema } from '@/domain/workouts/workout';
 import { parseInput } from '@/state/core/tasks';
@@ -62,7 +62,9 @@ export function createWorkoutEndpoints(
   }
 
   function setPhotoPath(row: WorkoutRow, photoPath: string | null): void {
-    row.featured &&= row.owner.user.isTrainer || row.photoPath === photoPath;
+    if (changeEndsFeaturing(row.owner.user) && row.photoPath !== photoPath) {
+      row.featured = false;
+    }
     row.photoPath = photoPath;
   }
 
@@ -114,7 +116,9 @@ export function createWorkoutEndpoints(
           'This workout was changed on another device',
         );
         assertNameIsFree(workoutId, content.name);
-        row.featured &&= row.owner.user.isTrainer || !changesFeaturedContent(row, content);
+        if (changeEndsFeaturing(row.owner.user) && changesFeaturedContent(row, content)) {
+          row.featured = false;
+        }
         Object.assign(row, content, { updatedAt: Math.max(Date.now(), row.updatedAt + 1) });
       }
       return tables.getWorkout(workoutId);

@@ -1,8 +1,9 @@
 import type { SignInInput } from '@/domain/accounts/account';
+import type { PhotoChange } from '@/domain/workouts/photo';
 import type { WorkoutContent } from '@/domain/workouts/workout';
 import { signIn } from '@/state/auth';
 import { selectCachedWorkout } from '@/state/workouts';
-import { type PhotoChange, updateWorkout } from '@/state/workoutWrites';
+import { updateWorkout } from '@/state/workoutWrites';
 
 import { createMemoryServer, type TestBackend } from './createMemoryServer';
 import type { TestServicesOptions } from './createTestServices';

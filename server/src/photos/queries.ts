@@ -3,6 +3,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { User } from '../../../src/domain/accounts/account';
+import { changeEndsFeaturing } from '../../../src/domain/workouts/permissions';
 import { runWithMemberLock } from '../accounts/memberLock';
 import { type Database, defineQuery } from '../db/database';
 import { photos, workouts } from '../db/schema';
@@ -35,7 +36,7 @@ export async function findPhotoJpeg(
   return photo?.jpeg;
 }
 
-/** A photo change by a member who is not a trainer ends featuring. `updatedAt` stays. */
+/** Leaves `updatedAt` unchanged, since it versions only the content. */
 async function updatePhotoPath(
   transaction: Database,
   owner: User,
@@ -44,7 +45,7 @@ async function updatePhotoPath(
 ): Promise<void> {
   await transaction
     .update(workouts)
-    .set({ photoPath, ...(!owner.isTrainer && { featured: false }) })
+    .set({ photoPath, ...(changeEndsFeaturing(owner) && { featured: false }) })
     .where(eq(workouts.id, workoutId));
 }
 

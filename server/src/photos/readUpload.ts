@@ -1,11 +1,11 @@
 import type { FastifyRequest } from 'fastify';
 
-import { PHOTO_LIMITS } from '../../../src/domain/workouts/photo';
+import { MAX_PHOTO_MEGABYTES, PHOTO_LIMITS } from '../../../src/domain/workouts/photo';
 import { HttpError, createFieldError } from '../http/HttpError';
 
 const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 const MULTIPART_LIMITS = { fileSize: PHOTO_LIMITS.maxBytes, files: 1, fields: 8, fieldSize: 1024 };
-const TOO_LARGE_MESSAGE = `A photo can be ${PHOTO_LIMITS.maxBytes / 1024 ** 2} MB at most`;
+const TOO_LARGE_MESSAGE = `A photo can be ${MAX_PHOTO_MEGABYTES} MB at most`;
 
 async function readFirstFile(request: FastifyRequest) {
   try {

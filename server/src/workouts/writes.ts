@@ -6,6 +6,7 @@ import {
   isSameContent,
   pickWorkoutContent,
 } from '../../../src/domain/workouts/content';
+import { changeEndsFeaturing } from '../../../src/domain/workouts/permissions';
 import type {
   Workout,
   WorkoutContent,
@@ -85,7 +86,7 @@ export function updateOwnWorkout(
     if (input.updatedAt !== current.updatedAt) {
       throw new HttpError('versionConflict', 'This workout was changed on another device');
     }
-    const endsFeaturing = !owner.isTrainer && changesFeaturedContent(current, input);
+    const endsFeaturing = changeEndsFeaturing(owner) && changesFeaturedContent(current, input);
     const changes = {
       ...toContentColumns(input),
       ...(endsFeaturing && { featured: false }),

@@ -5,15 +5,22 @@ import type { ExercisesById } from '../exercises/exercise';
 import {
   DifficultySchema,
   DurationSchema,
-  type Equipment,
   EquipmentSchema,
   GoalSchema,
-  type MuscleGroup,
+  hasSameValues,
   MuscleGroupSchema,
+  type Equipment,
+  type MuscleGroup,
 } from '../tags';
 import { isSameContent, pickWorkoutContent } from '../workouts/content';
-import { listMainMuscleGroups, lookUpExercises, resolveEquipmentTag } from '../workouts/deriveTags';
+import {
+  listExtraEquipment,
+  listMainMuscleGroups,
+  lookUpExercises,
+  resolveEquipmentTag,
+} from '../workouts/deriveTags';
 import { findFreeName } from '../workouts/findFreeName';
+import { PhotoChangeSchema } from '../workouts/photo';
 import { type Workout, type WorkoutContent, WorkoutContentSchema } from '../workouts/workout';
 
 const DraftRowSchema = v.object({
@@ -41,11 +48,7 @@ export const BuilderDraftSchema = v.object({
   extraEquipment: v.array(EquipmentSchema),
   /** Null while the switch follows the profile. */
   isPublic: v.nullable(v.boolean()),
-  photo: v.variant('kind', [
-    v.object({ kind: v.literal('kept') }),
-    v.object({ kind: v.literal('removed') }),
-    v.object({ kind: v.literal('replaced'), photoId: v.string() }),
-  ]),
+  photo: PhotoChangeSchema,
 });
 
 export type DraftRow = v.InferOutput<typeof DraftRowSchema>;
@@ -69,18 +72,14 @@ export const EMPTY_DRAFT: BuilderDraft = {
 function createFilledDraft(content: WorkoutContent, exercisesById: ExercisesById): BuilderDraft {
   const { items, muscleGroups, equipment, visibility, ...fields } = pickWorkoutContent(content);
   const exercises = lookUpExercises(items, exercisesById);
-  const mainGroups = listMainMuscleGroups(exercises);
-  const requiredEquipment = resolveEquipmentTag([], exercises);
-  const followsRows =
-    mainGroups.length === muscleGroups.length &&
-    mainGroups.every((group) => muscleGroups.includes(group));
+  const followsRows = hasSameValues(listMainMuscleGroups(exercises), muscleGroups);
   return {
     ...EMPTY_DRAFT,
     ...fields,
     rows: items.map((item, key) => ({ key, ...item })),
     nextRowKey: items.length,
     muscleGroups: followsRows ? null : muscleGroups,
-    extraEquipment: equipment.filter((value) => !requiredEquipment.includes(value)),
+    extraEquipment: listExtraEquipment(equipment, exercises),
     isPublic: visibility === 'public',
   };
 }
@@ -119,6 +118,10 @@ export function getDraftEquipment(draft: BuilderDraft, exercisesById: ExercisesB
   return resolveEquipmentTag(draft.extraEquipment, lookUpExercises(draft.rows, exercisesById));
 }
 
+export function isDraftPublic(draft: BuilderDraft, isProfilePublic: boolean): boolean {
+  return draft.isPublic ?? isProfilePublic;
+}
+
 /** Returns the workout that `draft` describes, or null content and a message per invalid field. */
 export function parseDraft(
   draft: BuilderDraft,
@@ -130,7 +133,7 @@ export function parseDraft(
     items: draft.rows,
     muscleGroups: getDraftMuscleGroups(draft, exercisesById),
     equipment: getDraftEquipment(draft, exercisesById),
-    visibility: (draft.isPublic ?? isProfilePublic) ? 'public' : 'private',
+    visibility: isDraftPublic(draft, isProfilePublic) ? 'public' : 'private',
   });
   return result.success
     ? { content: result.output, errors: {} }

@@ -1,5 +1,5 @@
 import type { Exercise, ExercisesById } from '../exercises/exercise';
-import { type Equipment, EQUIPMENT_VALUES, type MuscleGroup } from '../tags';
+import { EQUIPMENT_VALUES, MUSCLE_GROUP_VALUES, type Equipment, type MuscleGroup } from '../tags';
 
 type ExerciseReference = { exerciseId: string };
 
@@ -15,6 +15,15 @@ export function listMainMuscleGroups(exercises: readonly Exercise[]): MuscleGrou
   return [...new Set(exercises.map((exercise) => exercise.muscleGroups[0]))];
 }
 
+/** Returns the groups that `exercises` train, other than their main ones. */
+export function listSecondaryMuscleGroups(exercises: readonly Exercise[]): MuscleGroup[] {
+  const mainGroups = listMainMuscleGroups(exercises);
+  const trainedGroups = exercises.flatMap((exercise) => exercise.muscleGroups);
+  return MUSCLE_GROUP_VALUES.filter(
+    (group) => trainedGroups.includes(group) && !mainGroups.includes(group),
+  );
+}
+
 /** Returns `chosen` plus what `exercises` need. `none` appears only when nothing else does. */
 export function resolveEquipmentTag(
   chosen: readonly Equipment[],
@@ -23,6 +32,15 @@ export function resolveEquipmentTag(
   const included = new Set([...chosen, ...exercises.flatMap((exercise) => exercise.equipment)]);
   const equipment = EQUIPMENT_VALUES.filter((value) => value !== 'none' && included.has(value));
   return equipment.length > 0 ? equipment : ['none'];
+}
+
+/** Returns the values of `chosen` that `exercises` do not need. */
+export function listExtraEquipment(
+  chosen: readonly Equipment[],
+  exercises: readonly Exercise[],
+): Equipment[] {
+  const required = resolveEquipmentTag([], exercises);
+  return chosen.filter((value) => !required.includes(value));
 }
 
 /** Returns `content` with the equipment tag that the server stores for it. */

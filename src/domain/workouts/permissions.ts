@@ -26,3 +26,8 @@ export function getWorkoutPermissions(
     canPublishAndFeature: viewer.isTrainer && isOwner && !workout.isPublic && !workout.hiddenReason,
   };
 }
+
+/** Returns whether a change by `owner` to a workout's content or photo ends its featuring. */
+export function changeEndsFeaturing(owner: Pick<User, 'isTrainer'>): boolean {
+  return !owner.isTrainer;
+}

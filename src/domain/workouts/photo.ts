@@ -1,8 +1,21 @@
+import * as v from 'valibot';
+
+export const MAX_PHOTO_MEGABYTES = 5;
+
 export const PHOTO_LIMITS = {
-  maxBytes: 5 * 1024 * 1024,
+  maxBytes: MAX_PHOTO_MEGABYTES * 1024 * 1024,
   longEdgePixels: 1600,
   thumbnailLongEdgePixels: 640,
 } as const;
+
+/** What an edit does to a workout's photo. `photoId` names a file in the device's photo store. */
+export const PhotoChangeSchema = v.variant('kind', [
+  v.object({ kind: v.literal('kept') }),
+  v.object({ kind: v.literal('removed') }),
+  v.object({ kind: v.literal('replaced'), photoId: v.string() }),
+]);
+
+export type PhotoChange = v.InferOutput<typeof PhotoChangeSchema>;
 
 /** Returns the path of the small version of the photo at `photoPath`. */
 export function getThumbnailPath(photoPath: string): string {

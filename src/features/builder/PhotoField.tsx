@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { CoverImage } from '@/components/workout/CoverImage';
 import { usePhotoUri } from '@/components/workout/usePhotoUri';
 import { getDraftMuscleGroups } from '@/domain/builder/draft';
+import { MAX_PHOTO_MEGABYTES } from '@/domain/workouts/photo';
 import { useServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/state/hooks';
 import { selectPendingPhotoId } from '@/state/workouts';
@@ -24,7 +25,7 @@ function PhotoFailureNotice({ kind, source }: PhotoFailure) {
   const { openSettings } = useServices().photoPicker;
   const messages = {
     denied: `Setfolk can't use your ${source === 'camera' ? 'camera' : 'photos'}. Allow it in Settings, or save without a photo.`,
-    tooLarge: 'That photo is over 5 MB even after resizing. Try another.',
+    tooLarge: `That photo is over ${MAX_PHOTO_MEGABYTES} MB even after resizing. Try another.`,
     unreadable: "We couldn't read that as a photo. Try a JPEG, PNG or WebP.",
   };
   const action =

@@ -15,7 +15,7 @@ import { isEquipmentAvailable } from '@/domain/filters';
 import { formatEquipmentList, formatMinutes } from '@/domain/labels';
 import { EQUIPMENT_PRESETS } from '@/domain/presets';
 import type { Equipment } from '@/domain/tags';
-import { lookUpExercises, resolveEquipmentTag } from '@/domain/workouts/deriveTags';
+import { listExtraEquipment, lookUpExercises } from '@/domain/workouts/deriveTags';
 import { estimateMinutes, roundToDurationTag } from '@/domain/workouts/duration';
 import { SPACE } from '@/theme/tokens';
 
@@ -99,8 +99,7 @@ function EquipmentField() {
   const showToast = useToast();
 
   function handleChange(values: Equipment[]) {
-    const required = resolveEquipmentTag([], exercises);
-    changeDraft({ extraEquipment: values.filter((value) => !required.includes(value)) });
+    changeDraft({ extraEquipment: listExtraEquipment(values, exercises) });
     const unequipped = exercises.find(
       (exercise) => !isEquipmentAvailable(exercise.equipment, values),
     );

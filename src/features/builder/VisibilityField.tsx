@@ -5,6 +5,7 @@ import { useConfirm } from '@/components/ui/ConfirmProvider';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useRunAction } from '@/components/ui/useRunAction';
+import { isDraftPublic } from '@/domain/builder/draft';
 import { selectUser, setProfilePublic } from '@/state/auth';
 import { useAppSelector } from '@/state/hooks';
 import { SPACE } from '@/theme/tokens';
@@ -13,7 +14,7 @@ import { useChangeDraft, useDraftValue } from './draftDocument';
 
 export function VisibilityField() {
   const isProfilePublic = useAppSelector((state) => selectUser(state)?.isPublic ?? false);
-  const isPublic = useDraftValue((draft) => draft.isPublic) ?? isProfilePublic;
+  const isPublic = useDraftValue((draft) => isDraftPublic(draft, isProfilePublic));
   const changeDraft = useChangeDraft();
   const requestConfirmation = useConfirm();
   const runAction = useRunAction();

@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import { type BuilderDraft, BuilderDraftSchema, EMPTY_DRAFT } from '@/domain/builder/draft';
 import type { ExercisesById } from '@/domain/exercises/exercise';
+import { changeEndsFeaturing } from '@/domain/workouts/permissions';
 import { selectUser } from '@/state/auth';
 import { selectExercisesById } from '@/state/catalogue';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
@@ -25,7 +26,8 @@ export function selectEditedWorkout(state: RootState) {
 
 /** Whether a change to the edited workout's content or photo would end its featuring. */
 export function selectWouldEditUnfeature(state: RootState): boolean {
-  return Boolean(selectEditedWorkout(state)?.featured) && !selectUser(state)?.isTrainer;
+  const user = selectUser(state);
+  return Boolean(user && selectEditedWorkout(state)?.featured && changeEndsFeaturing(user));
 }
 
 /** Applies `change` synchronously, then removes the photo file that it dropped, if any. */

@@ -5,8 +5,12 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { MuscleFigure } from '@/components/workout/MuscleFigure';
 import { formatMuscleGroups } from '@/domain/labels';
-import { MUSCLE_GROUP_VALUES, type MuscleGroup } from '@/domain/tags';
-import { listMainMuscleGroups, lookUpExercises } from '@/domain/workouts/deriveTags';
+import type { MuscleGroup } from '@/domain/tags';
+import {
+  listMainMuscleGroups,
+  listSecondaryMuscleGroups,
+  lookUpExercises,
+} from '@/domain/workouts/deriveTags';
 import type { Workout } from '@/domain/workouts/workout';
 import { selectExercisesById } from '@/state/catalogue';
 import { useAppSelector } from '@/state/hooks';
@@ -18,10 +22,7 @@ export function MusclesWorked({ workout }: { workout: Workout }) {
   const exercises = lookUpExercises(workout.items, exercisesById);
   // The tag stands in until the catalogue has been downloaded.
   const mainGroups = exercises.length > 0 ? listMainMuscleGroups(exercises) : workout.muscleGroups;
-  const trainedGroups = exercises.flatMap(({ muscleGroups }) => muscleGroups);
-  const secondaryGroups = MUSCLE_GROUP_VALUES.filter(
-    (group) => trainedGroups.includes(group) && !mainGroups.includes(group),
-  );
+  const secondaryGroups = listSecondaryMuscleGroups(exercises);
 
   return (
     <Section title="Muscles worked">
