@@ -27,6 +27,7 @@ export type FieldMessages = Record<string, string>;
 export type ErrorBody = { code: ErrorCode; message: string; fields?: FieldMessages };
 
 export const OFFLINE_MESSAGE = "You're offline";
+export const SIGNED_OUT_MESSAGE = 'Sign in to continue';
 export const NAME_TAKEN_MESSAGE = 'You already have a workout with this name';
 export const WORKOUT_REMOVED_MESSAGE = 'This workout was removed';
 

@@ -1,3 +1,4 @@
+import type { Exercise } from './exercises/exercise';
 import type { Difficulty, Equipment, Goal, MuscleGroup } from './tags';
 
 export const MUSCLE_GROUP_NAMES: Record<MuscleGroup, string> = {
@@ -47,4 +48,9 @@ export function formatMuscleGroups(muscleGroups: readonly MuscleGroup[]): string
 
 export function formatEquipmentList(equipment: readonly Equipment[]): string {
   return equipment.map((value) => EQUIPMENT_NAMES[value]).join(', ');
+}
+
+/** Returns for example "Chest · Barbell, Bench". */
+export function formatExerciseSubtitle({ muscleGroups, equipment }: Exercise): string {
+  return `${MUSCLE_GROUP_NAMES[muscleGroups[0]]} · ${formatEquipmentList(equipment)}`;
 }

@@ -36,6 +36,10 @@ export const selectOwnWorkouts = createSelector(
   },
 );
 
+export const selectOwnWorkoutNames = createSelector([selectOwnWorkouts], (workouts) =>
+  workouts.map(({ name }) => name),
+);
+
 /** Whether an own workout other than `exceptWorkoutId` has `name`. */
 export function selectIsNameTaken(state: RootState, name: string, exceptWorkoutId?: string) {
   const nameKey = toNameKey(name);

@@ -6,7 +6,7 @@ import { resolveRefusal } from '@/state/resolveRefusal';
 import { saveWorkout, unsaveWorkout } from '@/state/saves';
 import { createSession, deleteSession, selectRecentSessions } from '@/state/sessions';
 import { setExerciseStarred } from '@/state/stars';
-import { selectOwnWorkouts } from '@/state/workouts';
+import { selectOwnWorkoutNames, selectOwnWorkouts } from '@/state/workouts';
 import { createWorkout, deleteWorkout, storeDraftPhoto } from '@/state/workoutWrites';
 
 import { buildContent, buildSessionInput } from '../stand-ins/records';
@@ -33,10 +33,7 @@ const NAMES = ['Legs', 'Push', 'Pull'];
 const DATES = ['2026-05-31', '2026-06-01'];
 
 function pickFreeName({ device, random }: Actor): string {
-  return findFreeName(
-    random.pickItem(NAMES) ?? '',
-    device.select(selectOwnWorkouts).map(({ name }) => name),
-  );
+  return findFreeName(random.pickItem(NAMES) ?? '', device.select(selectOwnWorkoutNames));
 }
 
 function recordEdit({ device, model }: Actor, workoutId: string): string {

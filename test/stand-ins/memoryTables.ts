@@ -1,6 +1,6 @@
 import { RequestError } from '@/api/RequestError';
 import type { User } from '@/domain/accounts/account';
-import { WORKOUT_REMOVED_MESSAGE } from '@/domain/errors';
+import { SIGNED_OUT_MESSAGE, WORKOUT_REMOVED_MESSAGE } from '@/domain/errors';
 import type { ReceivedShare, SavedExercise, SavedWorkout } from '@/domain/library/records';
 import type { CompletedSession, SessionCreate } from '@/domain/sessions/completedSession';
 import { toNameKey } from '@/domain/text';
@@ -43,7 +43,7 @@ export class MemoryTables {
   getMemberByToken(token: string | null): MemberRow {
     const member = this.membersByToken.get(token ?? '');
     if (!member || !this.members.has(member)) {
-      throw new RequestError({ code: 'unauthenticated', message: 'Sign in to continue' });
+      throw new RequestError({ code: 'unauthenticated', message: SIGNED_OUT_MESSAGE });
     }
     return member;
   }

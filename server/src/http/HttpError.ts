@@ -1,7 +1,8 @@
 import {
+  SIGNED_OUT_MESSAGE,
+  WORKOUT_REMOVED_MESSAGE,
   type ErrorCode,
   type FieldMessages,
-  WORKOUT_REMOVED_MESSAGE,
 } from '../../../src/domain/errors';
 
 /** A refusal. The app shows `message` and `fields` to the member. */
@@ -25,7 +26,7 @@ export function createWorkoutRemovedError(): HttpError {
 }
 
 export function createSignedOutError(): HttpError {
-  return new HttpError('unauthenticated', 'Sign in to continue');
+  return new HttpError('unauthenticated', SIGNED_OUT_MESSAGE);
 }
 
 export function createUnknownPathError(): HttpError {

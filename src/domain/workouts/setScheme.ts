@@ -15,12 +15,12 @@ export function getSetScheme(goal: Goal, difficulty?: Difficulty): SetScheme {
   return { sets: difficulty === 'beginner' ? sets - 1 : sets, reps };
 }
 
-/** Returns "10", or "30 s" for a hold. */
-export function formatReps(reps: number, exercise?: Pick<Exercise, 'isHold'>): string {
-  return exercise?.isHold ? `${reps * SECONDS_PER_REP} s` : String(reps);
+export function sumSets(schemes: readonly SetScheme[]): number {
+  return schemes.reduce((setCount, { sets }) => setCount + sets, 0);
 }
 
 /** Returns "4 × 10", or "4 × 30 s" for a hold. */
 export function formatSetScheme(scheme: SetScheme, exercise?: Pick<Exercise, 'isHold'>): string {
-  return `${scheme.sets} × ${formatReps(scheme.reps, exercise)}`;
+  const { sets, reps } = scheme;
+  return exercise?.isHold ? `${sets} × ${reps * SECONDS_PER_REP} s` : `${sets} × ${reps}`;
 }

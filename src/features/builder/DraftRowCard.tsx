@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { findRow } from '@/domain/builder/draftRows';
 import { getExerciseName } from '@/domain/exercises/exercise';
-import { formatExerciseSubtitle } from '@/features/exercises/formatExerciseSubtitle';
+import { formatExerciseSubtitle } from '@/domain/labels';
 import { selectExercisesById } from '@/state/catalogue';
 import { useAppSelector } from '@/state/hooks';
 import { SIZE, SPACE } from '@/theme/tokens';

@@ -5,10 +5,10 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
 import { MuscleFigure } from '@/components/workout/MuscleFigure';
-import { formatMinutes } from '@/domain/labels';
 import { formatCount } from '@/domain/text';
 import { listMainMuscleGroups, lookUpExercises } from '@/domain/workouts/deriveTags';
-import { estimateMinutes } from '@/domain/workouts/duration';
+import { formatDurationEstimate } from '@/domain/workouts/duration';
+import { sumSets } from '@/domain/workouts/setScheme';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 import { useDraftValue } from './draftDocument';
@@ -29,7 +29,6 @@ export function SaveBar(props: SaveBarProps) {
   const mainGroups = useDraftValue((draft, exercisesById) =>
     listMainMuscleGroups(lookUpExercises(draft.rows, exercisesById)),
   );
-  const setCount = rows.reduce((count, { sets }) => count + sets, 0);
 
   return (
     <View style={styles.bar}>
@@ -37,9 +36,9 @@ export function SaveBar(props: SaveBarProps) {
         <>
           <MuscleFigure mainGroups={mainGroups} height={SIZE.control} />
           <View style={styles.summary}>
-            <Text variant="detailStrong">{formatCount(setCount, 'set')}</Text>
+            <Text variant="detailStrong">{formatCount(sumSets(rows), 'set')}</Text>
             <Text variant="caption" color="textSecondary">
-              about {formatMinutes(Math.round(estimateMinutes(rows)))}
+              {formatDurationEstimate(rows)}
             </Text>
           </View>
         </>

@@ -14,7 +14,7 @@ import { cleanName, truncateCodePoints } from '@/domain/text';
 import { type Workout, WORKOUT_LIMITS, type WorkoutContent } from '@/domain/workouts/workout';
 import { selectExercisesById } from '@/state/catalogue';
 import type { RootState } from '@/state/store';
-import { selectOwnWorkouts } from '@/state/workouts';
+import { selectOwnWorkoutNames } from '@/state/workouts';
 
 import { selectDraft, useChangeDraft } from './draftDocument';
 
@@ -63,7 +63,7 @@ export function useOpenBuilder() {
 
   function openCopy(content: WorkoutContent) {
     const state = store.getState();
-    const takenNames = selectOwnWorkouts(state).map(({ name }) => name);
+    const takenNames = selectOwnWorkoutNames(state);
     const draft = createCopyDraft(content, selectExercisesById(state), takenNames);
     return openDraft(draft, { canResume: false });
   }

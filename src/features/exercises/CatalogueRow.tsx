@@ -4,8 +4,8 @@ import { memo } from 'react';
 import { Row } from '@/components/ui/Row';
 import { ExerciseThumbnail } from '@/components/workout/ExerciseThumbnail';
 import type { Exercise } from '@/domain/exercises/exercise';
+import { formatExerciseSubtitle } from '@/domain/labels';
 
-import { formatExerciseSubtitle } from './formatExerciseSubtitle';
 import { StarButton } from './StarButton';
 
 /** An exercise with its star. It opens the exercise's page. */

@@ -15,8 +15,8 @@ import { useAppSelector } from '@/state/hooks';
 
 import { CatalogueDownload } from './CatalogueDownload';
 import { CatalogueRow } from './CatalogueRow';
+import { ExerciseInstructions } from './ExerciseInstructions';
 import { ExerciseOverview } from './ExerciseOverview';
-import { InstructionSteps } from './InstructionSteps';
 import { StarButton } from './StarButton';
 
 function formatTraits({ mechanics, isHold, isPerSide }: Exercise): string {
@@ -64,9 +64,7 @@ export function ExerciseScreen() {
           <Text color="textSecondary">{formatTraits(exercise)}</Text>
         </View>
         <ExerciseOverview exercise={exercise} />
-        <Section title="How to do it">
-          <InstructionSteps instructions={exercise.instructions} />
-        </Section>
+        <ExerciseInstructions instructions={exercise.instructions} />
         <Section title="Similar exercises">
           <RowGroup>
             {listSimilarExercises(exercise, catalogue).map((similar) => (

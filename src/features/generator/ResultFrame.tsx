@@ -8,9 +8,8 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
-import { formatMinutes } from '@/domain/labels';
 import { formatCount } from '@/domain/text';
-import { estimateMinutes } from '@/domain/workouts/duration';
+import { formatDurationEstimate } from '@/domain/workouts/duration';
 import type { Workout, WorkoutContent } from '@/domain/workouts/workout';
 import { useStartWorkout } from '@/features/training/useStartWorkout';
 import { WorkoutHeader } from '@/features/workout/WorkoutHeader';
@@ -72,7 +71,7 @@ export function ResultFrame({
           aria-label="Exercises"
           trailing={
             <Text variant="detail" color="textSecondary">
-              about {formatMinutes(Math.round(estimateMinutes(workout.items)))}
+              {formatDurationEstimate(workout.items)}
             </Text>
           }
         >

@@ -10,7 +10,7 @@ import { useToast } from '@/components/ui/ToastProvider';
 import { ExerciseThumbnail } from '@/components/workout/ExerciseThumbnail';
 import { type Exercise, getExerciseName } from '@/domain/exercises/exercise';
 import { listAlternatives } from '@/domain/generator/swapExercise';
-import { formatEquipmentList, MUSCLE_GROUP_NAMES } from '@/domain/labels';
+import { formatExerciseSubtitle } from '@/domain/labels';
 import { selectExercisesById } from '@/state/catalogue';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 
@@ -49,7 +49,7 @@ function AlternativeList({ result, exerciseId, onSelect }: AlternativeListProps)
         <Row
           key={exercise.id}
           title={exercise.name}
-          subtitle={`${MUSCLE_GROUP_NAMES[exercise.muscleGroups[0]]} · ${formatEquipmentList(exercise.equipment)}`}
+          subtitle={formatExerciseSubtitle(exercise)}
           leading={<ExerciseThumbnail muscleGroup={exercise.muscleGroups[0]} />}
           onPress={() => onSelect(exercise)}
         >

@@ -4,7 +4,7 @@ import { findFreeName } from '@/domain/workouts/findFreeName';
 import { selectCatalogue } from '@/state/catalogue';
 import type { Outcome } from '@/state/outcome';
 import type { AppThunk, RootState } from '@/state/store';
-import { selectOwnWorkouts } from '@/state/workouts';
+import { selectOwnWorkoutNames } from '@/state/workouts';
 import { createWorkout } from '@/state/workoutWrites';
 
 import { type BuiltResult, excludedIdsDocument, resultDocument } from './documents';
@@ -91,7 +91,7 @@ export function saveBuiltResult(): AppThunk<Promise<Outcome<unknown>>> {
       return { ok: true, value: undefined };
     }
     const { workout, workoutId } = result;
-    const takenNames = selectOwnWorkouts(getState()).map(({ name }) => name);
+    const takenNames = selectOwnWorkoutNames(getState());
     const content = { ...workout, name: findFreeName(workout.name, takenNames) };
 
     // Marked before the write, so that a second tap or a swap meanwhile cannot reuse `workoutId`.

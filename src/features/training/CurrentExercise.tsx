@@ -6,12 +6,12 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { ExerciseThumbnail } from '@/components/workout/ExerciseThumbnail';
 import { getExerciseName } from '@/domain/exercises/exercise';
 import { formatMuscleGroups } from '@/domain/labels';
+import { ExerciseInstructions } from '@/features/exercises/ExerciseInstructions';
 import { selectExercisesById } from '@/state/catalogue';
 import { useAppSelector } from '@/state/hooks';
 import { SPACE } from '@/theme/tokens';
 
 import { useDisplayedSession } from './DisplayedSessionContext';
-import { ExerciseInstructions } from './ExerciseInstructions';
 import { SetRow } from './SetRow';
 
 export function CurrentExercise() {

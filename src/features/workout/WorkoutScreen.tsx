@@ -7,8 +7,9 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { WorkoutStatusBadge } from '@/components/workout/WorkoutStatusBadge';
-import { formatPopularity } from '@/domain/workouts/popularity';
 import { formatCount } from '@/domain/text';
+import { formatPopularity } from '@/domain/workouts/popularity';
+import { sumSets } from '@/domain/workouts/setScheme';
 import type { Workout } from '@/domain/workouts/workout';
 import { ShareButton } from '@/features/sharing/ShareButton';
 import { selectUser } from '@/state/auth';
@@ -45,7 +46,6 @@ export function WorkoutScreen() {
   }
 
   const { workout } = detail;
-  const setCount = workout.items.reduce((count, item) => count + item.sets, 0);
 
   return (
     <Screen
@@ -67,7 +67,7 @@ export function WorkoutScreen() {
           title={formatCount(workout.items.length, 'exercise')}
           trailing={
             <Text variant="detail" color="textSecondary">
-              {formatCount(setCount, 'set')}
+              {formatCount(sumSets(workout.items), 'set')}
             </Text>
           }
         >

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { RequestError, type RequestFailure } from '@/api/RequestError';
-import { collectFieldMessages } from '@/domain/errors';
+import { collectFieldMessages, SIGNED_OUT_MESSAGE } from '@/domain/errors';
 
 import { type ActionFailure, type Outcome, STORAGE_FULL_MESSAGE } from '../outcome';
 import { StorageFullError } from '../storage/createDeviceStorage';
@@ -10,7 +10,7 @@ import type { AccountScope, AppThunk, DeviceScope } from './types';
 
 export const SIGNED_OUT_FAILURE: RequestFailure = {
   code: 'unauthenticated',
-  message: 'Sign in to continue',
+  message: SIGNED_OUT_MESSAGE,
 };
 
 function handleError(device: DeviceScope, error: unknown): ActionFailure {

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { ExerciseThumbnail } from '@/components/workout/ExerciseThumbnail';
 import type { Exercise } from '@/domain/exercises/exercise';
-import { formatExerciseSubtitle } from '@/features/exercises/formatExerciseSubtitle';
+import { formatExerciseSubtitle } from '@/domain/labels';
 import { StarButton } from '@/features/exercises/StarButton';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';

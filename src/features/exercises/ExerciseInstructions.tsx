@@ -1,9 +1,11 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SPACE } from '@/theme/tokens';
@@ -16,33 +18,39 @@ const STEPS = [
   { title: 'Common mistake', icon: TriangleAlert },
 ];
 
-export function InstructionSteps({ instructions }: { instructions: string }) {
+export const ExerciseInstructions = memo(function ExerciseInstructions({
+  instructions,
+}: {
+  instructions: string;
+}) {
   const styles = useStyles();
   const lines = instructions.split('\n');
   return (
-    <Card role="list" style={styles.card}>
-      {STEPS.map(({ title, icon }, index) => (
-        <View key={title} role="listitem" style={styles.step}>
-          <View aria-hidden style={styles.marker}>
-            {icon ? (
-              <Icon icon={icon} size={16} color="accentText" />
-            ) : (
-              <Text variant="label" color="accentText">
-                {index + 1}
+    <Section title="How to do it">
+      <Card role="list" style={styles.card}>
+        {STEPS.map(({ title, icon }, index) => (
+          <View key={title} role="listitem" style={styles.step}>
+            <View aria-hidden style={styles.marker}>
+              {icon ? (
+                <Icon icon={icon} size={16} color="accentText" />
+              ) : (
+                <Text variant="label" color="accentText">
+                  {index + 1}
+                </Text>
+              )}
+            </View>
+            <View style={styles.text}>
+              <Text variant="label" color="textSecondary">
+                {title}
               </Text>
-            )}
+              <Text>{lines[index]}</Text>
+            </View>
           </View>
-          <View style={styles.text}>
-            <Text variant="label" color="textSecondary">
-              {title}
-            </Text>
-            <Text>{lines[index]}</Text>
-          </View>
-        </View>
-      ))}
-    </Card>
+        ))}
+      </Card>
+    </Section>
   );
-}
+});
 
 const useStyles = createStylesHook((palette) => ({
   card: { gap: SPACE.lg },
