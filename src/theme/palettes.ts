@@ -14,7 +14,6 @@ const light = {
   onAccent: '#FFFFFF',
   accentText: '#167266',
   accentSoft: '#DDEFEB',
-  success: '#147A59',
   warning: '#8A5A14',
   danger: '#B3354A',
   backdrop: 'rgba(17, 24, 39, 0.45)',
@@ -45,7 +44,6 @@ const dark: Palette = {
   accent: '#006EDB',
   accentText: '#4DA6FF',
   accentSoft: '#0D2D52',
-  success: '#2ED66F',
   warning: '#FFD60A',
   danger: '#FF5A50',
   backdrop: 'rgba(0, 0, 0, 0.7)',
@@ -57,3 +55,6 @@ export const PALETTES: Record<ColorScheme, Palette> = { light, dark };
 
 /** Backgrounds of a workout without a photo, the same in both schemes. */
 export const COVER_COLORS = ['#EB737D', '#6BBFC2', '#8C83D8', '#E4A65A'] as const;
+
+/** The app icon's colours, the same in both schemes. */
+export const BRAND_COLORS = { background: '#167266', heads: '#E4A65A', bodies: '#FFFFFF' } as const;

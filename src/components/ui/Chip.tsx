@@ -10,13 +10,12 @@ import { Touchable } from './Touchable';
 type ChipProps = {
   label: string;
   onPress: () => void;
-  role?: 'button' | 'radio' | 'checkbox';
+  role?: 'button' | 'checkbox';
   isSelected?: boolean;
   /** Secondary text after the label. */
   caption?: string;
   trailingIcon?: LucideIcon;
   accessibilityLabel?: string;
-  disabled?: boolean;
 };
 
 export function Chip({
@@ -27,7 +26,6 @@ export function Chip({
   caption,
   trailingIcon,
   accessibilityLabel,
-  disabled,
 }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'text';
@@ -37,7 +35,6 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       aria-label={accessibilityLabel}
       onPress={onPress}
-      disabled={disabled}
       style={[styles.chip, isSelected && styles.selected]}
     >
       <Text variant="detailStrong" color={color} style={styles.label}>

@@ -5,19 +5,14 @@ import { SPACE } from '@/theme/tokens';
 
 import { Chip } from './Chip';
 
-export type ChoiceOption<Value> = {
-  value: Value;
-  label: string;
-  caption?: string;
-  disabled?: boolean;
-};
+export type ChoiceOption<Value> = { value: Value; label: string; caption?: string };
 
-type ChipRowProps = { label: string; role?: 'group' | 'radiogroup'; children: ReactNode };
+type ChipRowProps = { label: string; children: ReactNode };
 
 /** A wrapping row of chips; `label` is its accessible name. */
-export function ChipRow({ label, role = 'group', children }: ChipRowProps) {
+export function ChipRow({ label, children }: ChipRowProps) {
   return (
-    <View role={role} aria-label={label} style={styles.row}>
+    <View role="group" aria-label={label} style={styles.row}>
       {children}
     </View>
   );

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/theme/tokens';
 
@@ -34,11 +35,9 @@ export function Field({
   hint,
   error,
   children,
-  style,
-  ...props
-}: FieldTexts & ViewProps) {
+}: FieldTexts & { children: ReactNode }) {
   return (
-    <View style={[styles.field, style]} {...props}>
+    <View style={styles.field}>
       <View style={styles.line}>
         <Text variant="label" color={error ? 'danger' : 'textSecondary'} style={styles.fill}>
           {label}

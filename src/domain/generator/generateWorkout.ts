@@ -13,7 +13,7 @@ export type GeneratorSource = PoolSource &
     previous?: BuiltWorkout & { keptExerciseIds?: readonly string[] };
   };
 
-export type Generation =
+type Generation =
   { kind: 'featured'; workout: Workout } | ({ kind: 'built' } & BuiltWorkout) | { kind: 'none' };
 
 /** Returns the most saved featured match, or else builds a workout from the catalogue. */

@@ -4,7 +4,7 @@ import type { MuscleGroup } from '../tags';
 /** The order in which a full-body workout visits the regions. */
 export const BODY_REGIONS = ['legs', 'push', 'pull', 'core'] as const;
 
-export type BodyRegion = (typeof BODY_REGIONS)[number];
+type BodyRegion = (typeof BODY_REGIONS)[number];
 
 export const REGION_BY_GROUP: Record<MuscleGroup, BodyRegion> = {
   quads: 'legs',

@@ -30,4 +30,3 @@ export const BlockedMemberSchema = v.object({ username: v.string(), blockedAt: T
 export type SavedWorkout = v.InferOutput<typeof SavedWorkoutSchema>;
 export type SavedExercise = v.InferOutput<typeof SavedExerciseSchema>;
 export type ReceivedShare = v.InferOutput<typeof ReceivedShareSchema>;
-export type BlockedMember = v.InferOutput<typeof BlockedMemberSchema>;

@@ -58,7 +58,7 @@ function createPartitionSchema<Name extends CollectionName>(collection: Name) {
   });
 }
 
-export const PartitionSchema = v.variant('collection', [
+const PartitionSchema = v.variant('collection', [
   createPartitionSchema('workouts'),
   createPartitionSchema('saves'),
   createPartitionSchema('featured'),
