@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { AppState, Platform } from 'react-native';
 
 import type { Connectivity } from './types';
@@ -8,7 +8,14 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const connectivity: Connectivity = {
   subscribeToNetwork(listener) {
-    return NetInfo.addEventListener((state) => listener(state.isConnected !== false));
+    let previous: NetInfoState | undefined;
+    return NetInfo.addEventListener((state) => {
+      // NetInfo repeats itself at start and reports signal strength; each call starts a sync.
+      if (state.type !== previous?.type || state.isConnected !== previous.isConnected) {
+        listener(state.isConnected !== false);
+      }
+      previous = state;
+    });
   },
   subscribeToForeground(listener) {
     const subscription = AppState.addEventListener('change', (status) => {

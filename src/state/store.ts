@@ -29,8 +29,10 @@ function createListeners(device: DeviceScope) {
   });
   // Discover and profiles list the member's own public workouts too.
   startListening({
-    predicate: (_action, { cache }, { cache: previousCache }) =>
-      previousCache.isComplete && cache.partitions.workouts !== previousCache.partitions.workouts,
+    predicate: (_action, { auth, cache }, { cache: previousCache }) =>
+      auth.status === 'signedIn' &&
+      previousCache.isComplete &&
+      cache.partitions.workouts !== previousCache.partitions.workouts,
     effect: async (_action, { cancelActiveListeners, delay }) => {
       cancelActiveListeners();
       await delay(INVALIDATION_DEBOUNCE_MS);
