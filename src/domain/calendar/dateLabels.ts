@@ -1,14 +1,23 @@
 import { formatMinutes } from '../labels';
 import { countDaysBetween, type Week } from './localDate';
 
-function formatDateParts(date: string, parts: Intl.DateTimeFormatOptions): string {
-  // Parsed and formatted in UTC, so that the device's time zone cannot move the day.
-  return new Date(`${date}T00:00:00Z`).toLocaleDateString('en-GB', { ...parts, timeZone: 'UTC' });
+function createDateFormatter(parts: Intl.DateTimeFormatOptions): (date: string) => string {
+  // Costly to construct, so it is constructed once, on first use.
+  let dateFormat: Intl.DateTimeFormat | undefined;
+  return (date) => {
+    // Parsed and formatted in UTC, so that the device's time zone cannot move the day.
+    dateFormat ??= new Intl.DateTimeFormat('en-GB', { ...parts, timeZone: 'UTC' });
+    return dateFormat.format(new Date(`${date}T00:00:00Z`));
+  };
 }
+
+const formatMonthAndYear = createDateFormatter({ month: 'long', year: 'numeric' });
+const formatLongDay = createDateFormatter({ weekday: 'long', day: 'numeric', month: 'long' });
+const formatShortDay = createDateFormatter({ day: 'numeric', month: 'short' });
 
 /** Returns "June 2026". */
 export function formatMonthHeading(month: string): string {
-  return formatDateParts(`${month}-01`, { month: 'long', year: 'numeric' });
+  return formatMonthAndYear(`${month}-01`);
 }
 
 /** Returns "Friday 12 June", or "Today". */
@@ -16,14 +25,12 @@ export function formatDayHeading(date: string, today: string): string {
   if (date === today) {
     return 'Today';
   }
-  return formatDateParts(date, { weekday: 'long', day: 'numeric', month: 'long' });
+  return formatLongDay(date);
 }
 
 /** Returns "29 Jun – 5 Jul". */
 export function formatWeekRange({ firstDate, lastDate }: Week): string {
-  return [firstDate, lastDate]
-    .map((date) => formatDateParts(date, { day: 'numeric', month: 'short' }))
-    .join(' – ');
+  return `${formatShortDay(firstDate)} – ${formatShortDay(lastDate)}`;
 }
 
 /** Returns "today", "yesterday", "3d ago" or "2w ago". */

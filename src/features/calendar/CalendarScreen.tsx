@@ -8,12 +8,13 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useAccountRefresh } from '@/components/ui/useAccountRefresh';
+import { offsetMonth } from '@/domain/calendar/localDate';
 import { isCalendarDate } from '@/domain/sessions/completedSession';
 import { getMonthBucket } from '@/domain/sync/partition';
 
 import { DaySessions } from './DaySessions';
 import { MonthGrid } from './MonthGrid';
-import { useMonthSessions } from './useMonthSessions';
+import { useLoadMonth, useMonthSessions } from './useMonthSessions';
 import { useToday } from './useToday';
 import { WeekSummary } from './WeekSummary';
 
@@ -31,6 +32,8 @@ function Calendar({ initialSelection }: { initialSelection: Selection | null }) 
   const [selection, setSelection] = useState(initialSelection);
   const { month, date } = selection ?? createSelection(today);
   const { sessions, status } = useMonthSessions(month);
+  // The previous month then opens in one render, without a skeleton.
+  useLoadMonth(offsetMonth(month, -1));
   const selectedDate = date ?? sessions.at(-1)?.date ?? `${month}-01`;
 
   function showMonth(nextMonth: string) {
