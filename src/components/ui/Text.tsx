@@ -1,8 +1,9 @@
+import mapValues from 'lodash/mapValues';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
+import { createStylesHook } from '@/theme/createStylesHook';
 import type { PaletteColor } from '@/theme/palettes';
 import { TEXT_VARIANTS } from '@/theme/tokens';
-import { usePalette } from '@/theme/usePalette';
 
 type TextProps = NativeTextProps & {
   variant?: keyof typeof TEXT_VARIANTS;
@@ -21,17 +22,18 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
   const isTitle = variant === 'largeTitle' || variant === 'title';
   return (
     <NativeText
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
       maxFontSizeMultiplier={isTitle ? MAX_TITLE_SCALE : undefined}
-      style={[variantStyles[variant], { color: palette[color] }, style]}
+      style={[variantStyles[variant], colorStyles[color], style]}
       {...props}
     />
   );
 }
 
 const variantStyles = StyleSheet.create(TEXT_VARIANTS);
+const useColorStyles = createStylesHook((palette) => mapValues(palette, (color) => ({ color })));

@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 
 import { useAppDispatch } from '@/state/hooks';
 import { refreshAccount } from '@/state/sync';
@@ -9,10 +9,15 @@ import { useRunAction } from './useRunAction';
 /** Syncs the member's own data whenever the screen gains focus, and returns pull-to-refresh props. */
 export function useAccountRefresh() {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const runAction = useRunAction();
   const [refreshing, setRefreshing] = useState(false);
 
-  useFocusEffect(useCallback(() => void dispatch(refreshAccount()), [dispatch]));
+  // expo-router's `useFocusEffect` would render the whole calling screen twice on mount.
+  useEffect(
+    () => navigation.addListener('focus', () => void dispatch(refreshAccount())),
+    [dispatch, navigation],
+  );
 
   async function onRefresh() {
     setRefreshing(true);

@@ -1,5 +1,5 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { countFilterValues, EMPTY_TAG_FILTERS, type TagFilters } from '@/domain/filters';
 
@@ -27,7 +27,11 @@ type FilterButtonProps = {
 };
 
 /** Opens the filter sheet. Each change applies at once. */
-export function FilterButton({ filters, onChange, tagKeys = TAG_KEYS }: FilterButtonProps) {
+export const FilterButton = memo(function FilterButton({
+  filters,
+  onChange,
+  tagKeys = TAG_KEYS,
+}: FilterButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   const activeCount = countFilterValues(filters);
 
@@ -67,4 +71,4 @@ export function FilterButton({ filters, onChange, tagKeys = TAG_KEYS }: FilterBu
       </Sheet>
     </>
   );
-}
+});
