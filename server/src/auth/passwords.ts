@@ -1,5 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 import { eq } from 'drizzle-orm';
+import fastq from 'fastq';
 
 import { formatCount } from '../../../src/domain/text';
 import type { Database } from '../db/database';
@@ -14,8 +15,16 @@ const FAILURES_BEFORE_LOCK = 5;
 const FIRST_LOCK_MS = 5000;
 const MAX_LOCK_MS = 15 * 60_000;
 
+// One hash and one verification at a time. Each holds 19 MiB and one of Node's four pool threads,
+// so a burst of sign-ins would otherwise stall compression and photos.
+const hashQueue = fastq.promise((password: string) => hash(password, ARGON2_OPTIONS), 1);
+const verifyQueue = fastq.promise(
+  ([passwordHash, password]: [string, string]) => verify(passwordHash, password),
+  1,
+);
+
 export function hashPassword(password: string): Promise<string> {
-  return hash(password, ARGON2_OPTIONS);
+  return hashQueue.push(password);
 }
 
 function selectPasswordState(database: Database, uid: string) {
@@ -63,7 +72,7 @@ export async function runWithPassword<Result>(
   }
   assertNotLocked(initial.lockedUntil);
   // Hashing is slow, so it holds no connection.
-  const matchesHash = await verify(initial.passwordHash, password);
+  const matchesHash = await verifyQueue.push([initial.passwordHash, password]);
 
   return database.transaction(async (transaction) => {
     const [current] = await selectPasswordState(transaction, uid).for('no key update');
