@@ -7,7 +7,7 @@ import { selectExercisesById } from './catalogue';
 import { createAccountThunk } from './core/tasks';
 import type { RootState } from './core/types';
 import type { OutboxEntry, Write, WriteKind } from './outbox/entry';
-import { damagedKeysChanged } from './outbox/outboxSlice';
+import { corruptKeysChanged } from './outbox/outboxSlice';
 import { STABLE_LIST_OPTIONS } from './outbox/selectors';
 import type { Resolution } from './resolveRefusal';
 import { selectOwnWorkouts } from './workouts';
@@ -97,14 +97,14 @@ export const selectRefusedWrites = createSelector(
 );
 
 /** The number of stored writes that cannot be read. They are set aside, and never sent. */
-export const selectDamagedCount = (state: RootState) => state.outbox.damagedKeys.length;
+export const selectCorruptCount = (state: RootState) => state.outbox.corruptKeys.length;
 
-/** Removes the damaged writes, once the member has been told. */
-export function discardDamagedWrites() {
+/** Removes the corrupt writes, once the member has been told. */
+export function discardCorruptWrites() {
   return createAccountThunk((scope) =>
     scope.runExclusive(async () => {
-      await scope.storage.removeItems(scope.getState().outbox.damagedKeys);
-      scope.dispatch(damagedKeysChanged([]));
+      await scope.storage.removeItems(scope.getState().outbox.corruptKeys);
+      scope.dispatch(corruptKeysChanged([]));
     }),
   );
 }

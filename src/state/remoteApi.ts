@@ -12,7 +12,7 @@ import { type ApiCall, callApi } from './core/callApi';
 import { syncAccount } from './core/scheduler';
 import { createAccountThunk } from './core/tasks';
 import type { AccountScope } from './core/types';
-import { flushLane } from './outbox/flushLane';
+import { flushChannel } from './outbox/flushChannel';
 import type { ActionFailure, Outcome } from './outcome';
 
 type Cursor = string | null;
@@ -121,7 +121,7 @@ export const remoteApi = createApi({
       invalidatesTags: REMOTE_TAGS,
       queryFn: async ({ workoutId, featured }, context) => {
         // The write that creates or publishes the workout may still be queued.
-        await runTask(context, (scope) => flushLane(scope, 'records'));
+        await runTask(context, (scope) => flushChannel(scope, 'records'));
         return runMutationAndSync(context, (api) => api.setFeatured(workoutId, featured));
       },
     }),

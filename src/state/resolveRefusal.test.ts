@@ -40,7 +40,7 @@ describe('a name taken on another device', () => {
     expect(device.select(selectCachedWorkout, workoutId)).toMatchObject({ description: 'Edited' });
   });
 
-  it('sends the parked edit and photo after a rename', async () => {
+  it('sends the dependent edit and photo after a rename', async () => {
     const { device, member, workoutId } = await setUpNameClash();
     await resolveFirstRefusal(device, { kind: 'rename', name: ' Legs  B ' });
     expect(await member.api.getWorkout(workoutId)).toMatchObject({
@@ -79,8 +79,8 @@ describe('a name taken on another device', () => {
   });
 });
 
-describe('an edit that crossed another', () => {
-  async function setUpCrossedEdit(otherWrite: 'edit' | 'delete' = 'edit') {
+describe('an edit that conflicts with another', () => {
+  async function setUpConflictingEdit(otherWrite: 'edit' | 'delete' = 'edit') {
     const { device, member, addDevice } = await setUpMemberDevice();
     const workoutId = await device.runThunk(
       createWorkout({ content: buildContent({ name: 'Legs' }) }),
@@ -104,7 +104,7 @@ describe('an edit that crossed another', () => {
   }
 
   it('changes nothing on the server until the member decides', async () => {
-    const { device, fetchWorkouts } = await setUpCrossedEdit();
+    const { device, fetchWorkouts } = await setUpConflictingEdit();
     expect(device.select(selectRefusedWrites)).toMatchObject([
       { refusal: { resolutions: ['keepCopy', 'overwrite', 'discard'] } },
     ]);
@@ -112,7 +112,7 @@ describe('an edit that crossed another', () => {
   });
 
   it('overwrites, also after a sign-out', async () => {
-    const { device, member, fetchWorkouts } = await setUpCrossedEdit();
+    const { device, member, fetchWorkouts } = await setUpConflictingEdit();
     await device.runThunk(signOut());
     await device.runThunk(signIn(member.login));
     await resolveFirstRefusal(device, { kind: 'overwrite' });
@@ -122,7 +122,7 @@ describe('an edit that crossed another', () => {
   });
 
   it('asks again before overwriting a still newer edit', async () => {
-    const { device, otherDevice, workoutId, fetchWorkouts } = await setUpCrossedEdit();
+    const { device, otherDevice, workoutId, fetchWorkouts } = await setUpConflictingEdit();
     await editDisplayedWorkout(otherDevice, workoutId, { description: 'Newer' });
     await resolveFirstRefusal(device, { kind: 'overwrite' });
     expect(await fetchWorkouts()).toMatchObject([{ description: 'Newer' }]);
@@ -130,7 +130,7 @@ describe('an edit that crossed another', () => {
   });
 
   it('keeps a copy under a free name, with the new photo', async () => {
-    const { device, fetchWorkouts } = await setUpCrossedEdit();
+    const { device, fetchWorkouts } = await setUpConflictingEdit();
     await resolveFirstRefusal(device, { kind: 'keepCopy' });
     expect(await fetchWorkouts()).toMatchObject([
       { name: 'Legs', description: 'Theirs', photoPath: null },
@@ -139,13 +139,13 @@ describe('an edit that crossed another', () => {
   });
 
   it("shows the other device's version after a discard", async () => {
-    const { device } = await setUpCrossedEdit();
+    const { device } = await setUpConflictingEdit();
     await resolveFirstRefusal(device, { kind: 'discard' });
     expect(device.select(selectOwnWorkouts)).toMatchObject([{ description: 'Theirs' }]);
   });
 
   it('offers a copy when the other device deleted the workout', async () => {
-    const { device, fetchWorkouts } = await setUpCrossedEdit('delete');
+    const { device, fetchWorkouts } = await setUpConflictingEdit('delete');
     expect(device.select(selectRefusedWrites)).toMatchObject([
       { refusal: { resolutions: ['keepCopy', 'discard'] } },
     ]);

@@ -53,17 +53,17 @@ export function resolveRefusal(entryId: string, resolution: Resolution) {
       if (!refused) {
         return entries;
       }
-      const isParkedPhoto = ({ write, sequence }: OutboxEntry) =>
+      const isDependentPhoto = ({ write, sequence }: OutboxEntry) =>
         sequence > refused.sequence && isPhotoOfWorkout(write, refused.write);
       if (resolution.kind === 'discard') {
-        return entries.filter((entry) => entry !== refused && !isParkedPhoto(entry));
+        return entries.filter((entry) => entry !== refused && !isDependentPhoto(entry));
       }
       const write = resolveWrite(scope, refused.write, resolution);
       return entries.map((entry) => {
         if (entry === refused) {
           return reviseEntry(entry, { write, refusal: null });
         }
-        return isParkedPhoto(entry)
+        return isDependentPhoto(entry)
           ? reviseEntry(entry, { write: { ...entry.write, recordId: write.recordId } })
           : entry;
       });

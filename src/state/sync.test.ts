@@ -123,7 +123,7 @@ describe('sending', () => {
   });
 
   it.each(['offline', 'timeout', 'rateLimited', 'internal', 'unavailable'] as const)(
-    'backs off and never gives up on %s',
+    'backs off and keeps retrying on %s',
     async (code) => {
       const { device, member } = await setUpMemberDevice();
       device.network.setFault(failRequest(code), 'createSession');
@@ -286,7 +286,7 @@ describe('two tabs on one storage', () => {
     expect(await fetchCollection(member.api, 'sessions')).toHaveLength(4);
   });
 
-  it('do not repeat a write that the other tab has taken back', async () => {
+  it('do not repeat a write that the other tab has reverted', async () => {
     const { device, member } = await setUpMemberDevice();
     await device.setConnected(false);
     await device.runThunk(setExerciseStarred(PUSH_UP_ID, true));

@@ -8,7 +8,7 @@ const light = {
   hairline: '#DCE3E8',
   /** Outlines of controls, at 3:1 or more against the page and cards. */
   outline: '#84909B',
-  /** Unlit parts of the body figure and of charts. */
+  /** The parts of the body figure and of charts that are not highlighted. */
   track: '#D5DCE2',
   accent: '#167266',
   onAccent: '#FFFFFF',

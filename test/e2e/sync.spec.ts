@@ -53,7 +53,7 @@ test('a name taken on another device asks for a new name', async ({ page, backen
   await expect.poll(readServerName).toBe('Legs B');
 });
 
-test('an edit that crossed another can be kept as a copy', async ({ page, backend }) => {
+test('an edit that conflicts with another can be kept as a copy', async ({ page, backend }) => {
   const { member, workout } = await renameWorkoutOffline(page, backend, 'From Phone');
   await member.api.updateWorkout(workout.id, {
     ...pickWorkoutContent(workout),

@@ -40,8 +40,8 @@ function selectPasswordState(database: Database, uid: string) {
 
 /** Returns the end of the lock, whose length doubles with each further failure. */
 function getLockedUntil(failureCount: number): number {
-  const doublings = failureCount - FAILURES_BEFORE_LOCK;
-  return doublings < 0 ? 0 : Date.now() + Math.min(FIRST_LOCK_MS * 2 ** doublings, MAX_LOCK_MS);
+  const exponent = failureCount - FAILURES_BEFORE_LOCK;
+  return exponent < 0 ? 0 : Date.now() + Math.min(FIRST_LOCK_MS * 2 ** exponent, MAX_LOCK_MS);
 }
 
 function assertNotLocked(lockedUntil: number): void {

@@ -1,6 +1,6 @@
 import type { App } from '../context';
 
-const IDLE_SWEEP_INTERVAL_MS = 100;
+const IDLE_CLOSE_INTERVAL_MS = 100;
 const DRAIN_TIMEOUT_MS = 5000;
 
 /**
@@ -9,11 +9,14 @@ const DRAIN_TIMEOUT_MS = 5000;
  */
 export function registerConnectionDrain(app: App): void {
   app.addHook('preClose', async () => {
-    const sweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS);
-    const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS);
+    const idleCloseTimer = setInterval(
+      () => app.server.closeIdleConnections(),
+      IDLE_CLOSE_INTERVAL_MS,
+    );
+    const drainTimer = setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS);
     app.server.once('close', () => {
-      clearInterval(sweep);
-      clearTimeout(deadline);
+      clearInterval(idleCloseTimer);
+      clearTimeout(drainTimer);
     });
   });
 }

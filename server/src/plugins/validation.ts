@@ -22,8 +22,9 @@ function compileValidator(schema: RequestSchema, isQuery: boolean) {
 
   return (input: unknown) => {
     // An empty query parameter, such as `?cursor=`, counts as absent.
-    const given = isQuery ? pickBy(input as object) : input;
-    const fields = typeof given === 'object' ? { ...absentFields, ...given } : given;
+    const presentInput = isQuery ? pickBy(input as object) : input;
+    const fields =
+      typeof presentInput === 'object' ? { ...absentFields, ...presentInput } : presentInput;
     const result = v.safeParse(schema, fields, {
       abortPipeEarly: true,
       message: getFallbackMessage,

@@ -20,11 +20,11 @@ const COLLECTION_ORDER = Object.keys(RECORD_LOADERS) as CollectionName[];
 /** Returns the partitions whose version differs from the device's, in sending order. */
 function findChangedPartitions(
   digests: PartitionDigest[],
-  heldVersions: Versions,
+  deviceVersions: Versions,
 ): PartitionDigest[] {
   const changedByKey = new Map<string, PartitionDigest>();
-  // A held partition counts as emptied unless a digest below says otherwise.
-  for (const key of Object.keys(heldVersions)) {
+  // A device's partition counts as emptied unless a digest below says otherwise.
+  for (const key of Object.keys(deviceVersions)) {
     const [name, bucket = ''] = key.split('/');
     const collection = COLLECTION_ORDER.find((candidate) => candidate === name);
     if (collection) {
@@ -33,7 +33,7 @@ function findChangedPartitions(
   }
   for (const digest of digests) {
     const key = getPartitionKey(digest.collection, digest.bucket);
-    if (heldVersions[key] === digest.version) {
+    if (deviceVersions[key] === digest.version) {
       changedByKey.delete(key);
     } else {
       changedByKey.set(key, digest);
@@ -78,9 +78,9 @@ async function loadPartitions(
 export async function listChanges(
   database: Database,
   viewer: User,
-  heldVersions: Versions,
+  deviceVersions: Versions,
 ): Promise<Pick<Changes, 'partitions' | 'hasMore'>> {
-  const changed = findChangedPartitions(await listDigests(database, viewer.uid), heldVersions);
+  const changed = findChangedPartitions(await listDigests(database, viewer.uid), deviceVersions);
   const batch = takeWithinBudget(changed);
   const partitions = [];
   for (const collection of new Set(batch.map((digest) => digest.collection))) {

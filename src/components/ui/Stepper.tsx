@@ -41,7 +41,7 @@ export function Stepper({
     onChange(/^\d+$/.test(digits) ? Number(digits) : 0);
   }
 
-  function stepTo(nextValue: number) {
+  function applyStep(nextValue: number) {
     setTypedText(null);
     onChange(clamp(nextValue, min, max));
   }
@@ -53,7 +53,7 @@ export function Stepper({
         label={`Decrease ${label}`}
         color="accentText"
         disabled={value <= min}
-        onPress={() => stepTo((Math.ceil(value / step) - 1) * step)}
+        onPress={() => applyStep((Math.ceil(value / step) - 1) * step)}
       />
       <TextInput
         aria-label={label}
@@ -72,7 +72,7 @@ export function Stepper({
         label={`Increase ${label}`}
         color="accentText"
         disabled={value >= max}
-        onPress={() => stepTo((Math.floor(value / step) + 1) * step)}
+        onPress={() => applyStep((Math.floor(value / step) + 1) * step)}
       />
     </View>
   );

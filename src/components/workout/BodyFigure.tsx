@@ -13,7 +13,7 @@ type BodyFigureProps = {
   secondaryGroups?: readonly MuscleGroup[];
   height: number;
   bodyColor: string;
-  litColor: string;
+  highlightColor: string;
   /** `best` draws only the side on which `mainGroups` cover more area. */
   sides?: 'both' | 'best';
 };
@@ -24,7 +24,7 @@ export const BodyFigure = memo(function BodyFigure({
   secondaryGroups = [],
   height,
   bodyColor,
-  litColor,
+  highlightColor,
   sides = 'both',
 }: BodyFigureProps) {
   const visibleSides = sides === 'both' ? [FRONT_SIDE, BACK_SIDE] : [selectBestSide(mainGroups)];
@@ -38,14 +38,14 @@ export const BodyFigure = memo(function BodyFigure({
       viewBox={`0 0 ${viewBoxWidth} ${BODY_HEIGHT}`}
     >
       {visibleSides.map((side, index) => {
-        const { unlit, secondary, main } = buildBodyLayers(side, mainGroups, secondaryGroups);
+        const { base, secondary, main } = buildBodyLayers(side, mainGroups, secondaryGroups);
         return (
           <G key={index} transform={`translate(${BODY_WIDTH * (index + 0.5)} 0)`}>
-            <Path d={unlit} fill={bodyColor} />
+            <Path d={base} fill={bodyColor} />
             {secondary !== '' && (
-              <Path d={secondary} fill={litColor} fillOpacity={SECONDARY_OPACITY} />
+              <Path d={secondary} fill={highlightColor} fillOpacity={SECONDARY_OPACITY} />
             )}
-            {main !== '' && <Path d={main} fill={litColor} />}
+            {main !== '' && <Path d={main} fill={highlightColor} />}
           </G>
         );
       })}

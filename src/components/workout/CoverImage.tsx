@@ -54,7 +54,7 @@ export function CoverImage({
         mainGroups={muscleGroups}
         height={Math.round(height * FIGURE_HEIGHT_RATIO)}
         bodyColor={palette.coverFigure}
-        litColor={palette.onAccent}
+        highlightColor={palette.onAccent}
         sides={sides}
       />
       {photoUri && (

@@ -4,10 +4,10 @@ import { usePalette } from '@/theme/usePalette';
 
 import { BodyFigure } from './BodyFigure';
 
-type MuscleFigureProps = Omit<ComponentProps<typeof BodyFigure>, 'bodyColor' | 'litColor'>;
+type MuscleFigureProps = Omit<ComponentProps<typeof BodyFigure>, 'bodyColor' | 'highlightColor'>;
 
 /** The body figure in the theme's colours, for the page and cards. */
 export function MuscleFigure(props: MuscleFigureProps) {
   const palette = usePalette();
-  return <BodyFigure bodyColor={palette.track} litColor={palette.accentText} {...props} />;
+  return <BodyFigure bodyColor={palette.track} highlightColor={palette.accentText} {...props} />;
 }

@@ -18,11 +18,11 @@ describe('selectBestSide', () => {
 });
 
 describe('buildBodyLayers', () => {
-  it.each(MUSCLE_GROUP_VALUES)('lights %s on its best side', (group) => {
+  it.each(MUSCLE_GROUP_VALUES)('highlights %s on its best side', (group) => {
     expect(buildBodyLayers(selectBestSide([group]), [group], []).main).not.toBe('');
   });
 
-  it('lights every muscle group for fullBody', () => {
+  it('highlights every muscle group for fullBody', () => {
     const otherGroups = MUSCLE_GROUP_VALUES.filter((group) => group !== 'fullBody');
     expect(buildBodyLayers(BACK_SIDE, ['fullBody'], [])).toEqual(
       buildBodyLayers(BACK_SIDE, otherGroups, []),

@@ -13,7 +13,7 @@ const appendMirrorImage = weakMapMemoize(
   (path: string) => path + path.replace(/-?\d+(?=,)/g, (x) => String(-Number(x))),
 );
 
-function sumLitArea(side: BodySide, groups: readonly MuscleGroup[]) {
+function sumHighlightedArea(side: BodySide, groups: readonly MuscleGroup[]) {
   return side.muscles
     .filter(({ group }) => groups.includes(group))
     .reduce((total, { area }) => total + area, 0);
@@ -21,7 +21,9 @@ function sumLitArea(side: BodySide, groups: readonly MuscleGroup[]) {
 
 /** The side on which `groups` cover more area. A tie, as with `fullBody`, goes to the front. */
 export function selectBestSide(groups: readonly MuscleGroup[]): BodySide {
-  return sumLitArea(BACK_SIDE, groups) > sumLitArea(FRONT_SIDE, groups) ? BACK_SIDE : FRONT_SIDE;
+  return sumHighlightedArea(BACK_SIDE, groups) > sumHighlightedArea(FRONT_SIDE, groups)
+    ? BACK_SIDE
+    : FRONT_SIDE;
 }
 
 /** Merges a side's segments into one path per fill, so that it renders as three nodes. */
@@ -31,7 +33,7 @@ export function buildBodyLayers(
   secondaryGroups: readonly MuscleGroup[],
 ) {
   const layers = {
-    unlit: HEAD_PATH + appendMirrorImage(side.neutralPath),
+    base: HEAD_PATH + appendMirrorImage(side.neutralPath),
     secondary: '',
     main: '',
   };
@@ -39,7 +41,7 @@ export function buildBodyLayers(
     const bothHalves = appendMirrorImage(path);
     if (includesGroup(mainGroups, group)) layers.main += bothHalves;
     else if (includesGroup(secondaryGroups, group)) layers.secondary += bothHalves;
-    else layers.unlit += bothHalves;
+    else layers.base += bothHalves;
   }
   return layers;
 }

@@ -93,7 +93,7 @@ describe('hasDraftChanges', () => {
     ['an edit with other reps', updateRow(buildEditDraft(), 0, { reps: 12 }), true],
     ['an edit that is invalid', { ...buildEditDraft(), name: '' }, true],
     ['a removed photo', { ...buildEditDraft(), photo: { kind: 'removed' } }, true],
-  ])('judges %s', (_description, draft, expected) => {
+  ])('returns the expected value for %s', (_description, draft, expected) => {
     expect(hasDraftChanges(draft, exercisesById)).toBe(expected);
   });
 });

@@ -110,7 +110,7 @@ describe('Regenerate', () => {
 });
 
 describe('relaxations', () => {
-  test('offer a neighbouring group and common equipment for calves at home', () => {
+  test('offer a group of the same region and common equipment for calves at home', () => {
     const labels = listRelaxations(CALVES_AT_HOME, SOURCE).map(({ label }) => label);
 
     expect(labels).toEqual(['Add quads', 'Add dumbbells', 'Add bands']);

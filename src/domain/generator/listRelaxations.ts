@@ -34,11 +34,11 @@ function listEquipmentRelaxations(request: GeneratorRequest): Relaxation[] {
 /** Groups of the regions already chosen come first, and the whole body last. */
 function listMuscleRelaxations(request: GeneratorRequest): Relaxation[] {
   const regions = request.muscleGroups.map((group) => REGION_BY_GROUP[group]);
-  const neighbours = TURN_ORDER.filter(
+  const sameRegionGroups = TURN_ORDER.filter(
     (group) => group !== 'fullBody' && regions.includes(REGION_BY_GROUP[group]),
   );
   return [
-    ...neighbours.map((group) => ({
+    ...sameRegionGroups.map((group) => ({
       label: `Add ${MUSCLE_GROUP_NAMES[group].toLowerCase()}`,
       request: { ...request, muscleGroups: [...request.muscleGroups, group] },
     })),

@@ -28,7 +28,7 @@ export function RowMenu({ rowKey, index, name, isOpen, onClose, onRemove }: RowM
   const isFull = useDraftValue(isDraftFull);
   const changeDraft = useChangeDraft();
 
-  function closeAfter(action: () => void) {
+  function runMenuAction(action: () => void) {
     // The sheet is still pressable while it slides out.
     if (isOpen) {
       action();
@@ -36,8 +36,8 @@ export function RowMenu({ rowKey, index, name, isOpen, onClose, onRemove }: RowM
     }
   }
 
-  function moveTo(toIndex: number) {
-    closeAfter(() => changeDraft((draft) => moveRow(draft, rowKey, toIndex)));
+  function moveToIndex(toIndex: number) {
+    runMenuAction(() => changeDraft((draft) => moveRow(draft, rowKey, toIndex)));
   }
 
   return (
@@ -47,31 +47,31 @@ export function RowMenu({ rowKey, index, name, isOpen, onClose, onRemove }: RowM
           icon={ArrowUp}
           title="Move up"
           disabled={index === 0}
-          onPress={() => moveTo(index - 1)}
+          onPress={() => moveToIndex(index - 1)}
         />
         <Row
           icon={ArrowDown}
           title="Move down"
           disabled={index === rowCount - 1}
-          onPress={() => moveTo(index + 1)}
+          onPress={() => moveToIndex(index + 1)}
         />
         <Row
           icon={ArrowLeftRight}
           title="Replace"
-          onPress={() => closeAfter(() => router.navigate(`/builder/picker?replace=${rowKey}`))}
+          onPress={() => runMenuAction(() => router.navigate(`/builder/picker?replace=${rowKey}`))}
         />
         <Row
           icon={Copy}
           title="Duplicate"
           subtitle={isFull ? MAX_ITEMS_MESSAGE : undefined}
           disabled={isFull}
-          onPress={() => closeAfter(() => changeDraft((draft) => duplicateRow(draft, rowKey)))}
+          onPress={() => runMenuAction(() => changeDraft((draft) => duplicateRow(draft, rowKey)))}
         />
         <Row
           icon={Trash}
           title="Remove"
           isDestructive
-          onPress={() => closeAfter(() => onRemove(rowKey))}
+          onPress={() => runMenuAction(() => onRemove(rowKey))}
         />
       </RowGroup>
     </Sheet>

@@ -41,8 +41,8 @@ export function ReportCard({
   report: ReportedWorkout;
 }) {
   const showMutationToast = useMutationToast();
-  const [dismissReports, dismissal] = useDismissReportsMutation();
-  const [setHiddenReason, hiding] = useSetHiddenReasonMutation();
+  const [dismissReports, dismissRequest] = useDismissReportsMutation();
+  const [setHiddenReason, hideRequest] = useSetHiddenReasonMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { id: workoutId, hiddenReason } = workout;
 
@@ -67,7 +67,7 @@ export function ReportCard({
           <Button
             label="Restore"
             variant="secondary"
-            isLoading={hiding.isLoading}
+            isLoading={hideRequest.isLoading}
             onPress={restoreWorkout}
           />
         ) : (
@@ -75,7 +75,7 @@ export function ReportCard({
             <Button
               label="Dismiss"
               variant="plain"
-              isLoading={dismissal.isLoading}
+              isLoading={dismissRequest.isLoading}
               onPress={dismissReport}
             />
             <Button label="Hide" variant="danger" onPress={() => setIsSheetOpen(true)} />

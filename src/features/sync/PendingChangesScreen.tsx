@@ -15,8 +15,8 @@ import { useRunAction } from '@/components/ui/useRunAction';
 import { formatCount } from '@/domain/text';
 import { useAppSelector } from '@/state/hooks';
 import {
-  discardDamagedWrites,
-  selectDamagedCount,
+  discardCorruptWrites,
+  selectCorruptCount,
   selectPendingWrites,
   selectRefusedWrites,
 } from '@/state/pendingWrites';
@@ -28,7 +28,7 @@ export function PendingChangesScreen() {
   const runAction = useRunAction();
   const { refreshing, onRefresh } = useAccountRefresh();
   const isOffline = useAppSelector(selectIsOffline);
-  const damagedCount = useAppSelector(selectDamagedCount);
+  const corruptCount = useAppSelector(selectCorruptCount);
   const refusedWrites = useAppSelector(selectRefusedWrites);
   const pendingWrites = useAppSelector(selectPendingWrites);
   const waitingWrites = pendingWrites.filter(({ refusal }) => refusal === null);
@@ -47,11 +47,11 @@ export function PendingChangesScreen() {
             message="You're offline. Changes are kept on this device and sent when you reconnect."
           />
         )}
-        {damagedCount > 0 && (
+        {corruptCount > 0 && (
           <Notice
             tone="warning"
-            message={`${formatCount(damagedCount, 'change')} on this device got damaged and couldn't be sent. Check your latest workouts and calendar.`}
-            action={{ label: 'Dismiss', onPress: () => runAction(discardDamagedWrites()) }}
+            message={`${formatCount(corruptCount, 'change')} on this device got damaged and couldn't be sent. Check your latest workouts and calendar.`}
+            action={{ label: 'Dismiss', onPress: () => runAction(discardCorruptWrites()) }}
           />
         )}
         {refusedWrites.length > 0 && (
@@ -70,7 +70,7 @@ export function PendingChangesScreen() {
             </RowGroup>
           </Section>
         )}
-        {pendingWrites.length + damagedCount === 0 && (
+        {pendingWrites.length + corruptCount === 0 && (
           <StateMessage
             icon={CloudCheck}
             title="Everything is synced"

@@ -6,7 +6,7 @@ import { useEffect, useState } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { formatCount } from '@/domain/text';
 import { useAppSelector } from '@/state/hooks';
-import { selectDamagedCount, selectPendingCount, selectRefusedWrites } from '@/state/pendingWrites';
+import { selectCorruptCount, selectPendingCount, selectRefusedWrites } from '@/state/pendingWrites';
 
 // A write that is acknowledged sooner than this would only make the mark flicker.
 const REVEAL_DELAY_MS = 800;
@@ -18,7 +18,7 @@ function openSyncScreen() {
 export function SyncStatusMark() {
   const pendingCount = useAppSelector(selectPendingCount);
   const hasProblem = useAppSelector(
-    (state) => selectRefusedWrites(state).length + selectDamagedCount(state) > 0,
+    (state) => selectRefusedWrites(state).length + selectCorruptCount(state) > 0,
   );
 
   if (hasProblem) {

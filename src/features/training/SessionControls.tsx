@@ -24,18 +24,18 @@ function NextStepButton({ onFinish }: { onFinish: () => void }) {
   function getNextStep() {
     const setIndex = row.sets.findIndex((set) => !set.done);
     if (setIndex >= 0) {
-      return { label: `Tick set ${setIndex + 1}`, icon: Check, run: () => tickSet(setIndex) };
+      return { label: `Tick set ${setIndex + 1}`, icon: Check, runStep: () => tickSet(setIndex) };
     }
     const rowIndex = findUnfinishedRowIndex(session);
     return rowIndex === null
-      ? { label: 'Finish', run: onFinish }
-      : { label: 'Continue', run: () => moveToRow(rowIndex) };
+      ? { label: 'Finish', runStep: onFinish }
+      : { label: 'Continue', runStep: () => moveToRow(rowIndex) };
   }
-  const { label, icon, run } = getNextStep();
+  const { label, icon, runStep } = getNextStep();
 
   function handlePress() {
     blockTouches();
-    run();
+    runStep();
   }
 
   return (

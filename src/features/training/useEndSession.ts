@@ -20,8 +20,8 @@ export function useEndSession() {
 
   const confirmAbandon = useCallback(
     async (title: string, message: string) => {
-      const labels = { title, message, confirmLabel: 'Abandon', cancelLabel: 'Keep going' };
-      if (await requestConfirmation({ ...labels, isDestructive: true })) {
+      const dialogTexts = { title, message, confirmLabel: 'Abandon', cancelLabel: 'Keep going' };
+      if (await requestConfirmation({ ...dialogTexts, isDestructive: true })) {
         setEndedSession(activeSessionDocument.selectValue(store.getState()));
         void runAction(activeSessionDocument.updateValue(null));
         goBack();

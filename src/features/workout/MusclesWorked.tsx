@@ -16,7 +16,7 @@ import { selectExercisesById } from '@/state/catalogue';
 import { useAppSelector } from '@/state/hooks';
 import { SPACE } from '@/theme/tokens';
 
-/** The body figure with each exercise's main muscle group lit, and its other groups dimmed. */
+/** The body figure with the main muscle groups highlighted, and the secondary ones dimmed. */
 export function MusclesWorked({ workout }: { workout: Workout }) {
   const exercisesById = useAppSelector(selectExercisesById);
   const exercises = lookUpExercises(workout.items, exercisesById);

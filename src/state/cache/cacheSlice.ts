@@ -7,7 +7,7 @@ import { accountClosed } from '../core/authSlice';
 // Neither version ever equals one of the server's, so the next refresh fetches the partition.
 /** The version of a partition that an acknowledged write has changed on the device. */
 export const EDITED_VERSION = '(edited)';
-/** The version of a session month that was evicted from storage, or is damaged. */
+/** The version of a session month that was evicted from storage, or is corrupt. */
 export const MISSING_VERSION = '(missing)';
 
 export type CacheSummary = {

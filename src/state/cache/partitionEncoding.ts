@@ -49,7 +49,7 @@ export function encodePartition(partition: Partition): string {
   return encodeCacheValue({ ...partition, records });
 }
 
-/** Returns null when `text` is missing or damaged. */
+/** Returns null when `text` is missing or corrupt. */
 export function decodePartition(text: string | null, uid: string): Partition | null {
   const stored = decodeCacheValue<StoredPartition>(text);
   if (stored?.collection !== 'sessions') {

@@ -64,9 +64,9 @@ export async function loadCache(scope: AccountScope): Promise<User | null> {
     .filter((month) => monthVersions[month])
     .sort()
     .slice(-RECENT_MONTH_COUNT);
-  const damagedMonths = recentMonths.filter((month) => !partitions.sessions[month]);
+  const corruptMonths = recentMonths.filter((month) => !partitions.sessions[month]);
   scope.dispatch(
-    partitionsChanged(damagedMonths.map((month) => createEmptyMonth(month, MISSING_VERSION))),
+    partitionsChanged(corruptMonths.map((month) => createEmptyMonth(month, MISSING_VERSION))),
   );
   return summary?.user ?? null;
 }

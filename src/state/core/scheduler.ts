@@ -1,15 +1,15 @@
 import { refreshCache } from '../cache/refresh';
 import type { OutboxEntry, Write } from '../outbox/entry';
-import { flushLane } from '../outbox/flushLane';
+import { flushChannel } from '../outbox/flushChannel';
 import { appendWrites, editOutbox } from '../outbox/persistence';
 import type { Outcome } from '../outcome';
 import { captureOutcome } from './tasks';
-import type { AccountScope, Lane } from './types';
+import type { AccountScope, Channel } from './types';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 /** Photos follow records, since an upload waits for its workout's create. */
-const LANES: Lane[] = ['records', 'photos'];
+const CHANNELS: Channel[] = ['records', 'photos'];
 
 /** Without a network nothing is retried: reconnecting starts a sync. */
 function canSyncInBackground(scope: AccountScope): boolean {
@@ -42,8 +42,8 @@ async function refreshWithRetry(scope: AccountScope): Promise<Outcome> {
 }
 
 async function flushWithRetry(scope: AccountScope): Promise<void> {
-  for (const lane of LANES) {
-    const outcome = await captureOutcome(scope.device, () => flushLane(scope, lane));
+  for (const channel of CHANNELS) {
+    const outcome = await captureOutcome(scope.device, () => flushChannel(scope, channel));
     if (!outcome.ok || outcome.value.needsRetry) {
       scheduleRetry(scope);
     } else if (outcome.value.hasSettledEntries) {

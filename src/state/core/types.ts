@@ -30,8 +30,9 @@ export type DeviceScope = {
   account: { current: AccountScope | null; runExclusive: RunTask };
 };
 
-export type Lane = 'records' | 'photos';
-export type LaneResult = { hasSettledEntries: boolean; needsRetry: boolean };
+/** Outbox entries are sent on two independent channels, so that an upload delays no other write. */
+export type Channel = 'records' | 'photos';
+export type ChannelResult = { hasSettledEntries: boolean; needsRetry: boolean };
 
 /**
  * Lives from sign-in to sign-out. Afterwards `dispatch` and `getState` throw, so that a task still
@@ -45,7 +46,7 @@ export type AccountScope = DeviceScope & {
   /** Serialises changes to the cache and the outbox. Never held during a request. */
   runExclusive: RunTask;
   coalescers: Record<'refresh' | 'catalogue', Coalescer<void>> &
-    Record<Lane, Coalescer<LaneResult>>;
+    Record<Channel, Coalescer<ChannelResult>>;
   retry: { attemptCount: number; timer?: ReturnType<typeof setTimeout> };
   /** Maps a document's name to the JSON that this scope last read or wrote. */
   storedDocuments: Map<string, string>;

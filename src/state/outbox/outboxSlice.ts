@@ -7,10 +7,10 @@ type OutboxState = {
   /** In queue order. */
   entries: OutboxEntry[];
   /** The storage keys of entries that could not be read. */
-  damagedKeys: string[];
+  corruptKeys: string[];
 };
 
-const initialState: OutboxState = { entries: [], damagedKeys: [] };
+const initialState: OutboxState = { entries: [], corruptKeys: [] };
 
 export const outboxSlice = createSlice({
   name: 'outbox',
@@ -19,11 +19,11 @@ export const outboxSlice = createSlice({
     entriesChanged(state, { payload }: PayloadAction<OutboxEntry[]>) {
       state.entries = payload;
     },
-    damagedKeysChanged(state, { payload }: PayloadAction<string[]>) {
-      state.damagedKeys = payload;
+    corruptKeysChanged(state, { payload }: PayloadAction<string[]>) {
+      state.corruptKeys = payload;
     },
   },
   extraReducers: (builder) => builder.addCase(accountClosed, () => initialState),
 });
 
-export const { entriesChanged, damagedKeysChanged } = outboxSlice.actions;
+export const { entriesChanged, corruptKeysChanged } = outboxSlice.actions;

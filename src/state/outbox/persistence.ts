@@ -7,7 +7,7 @@ import { captureOutcome } from '../core/tasks';
 import type { AccountScope } from '../core/types';
 import { compactEntries } from './compaction';
 import { type OutboxEntry, OutboxEntrySchema, type Write } from './entry';
-import { damagedKeysChanged, entriesChanged } from './outboxSlice';
+import { corruptKeysChanged, entriesChanged } from './outboxSlice';
 
 const StoredEntrySchema = v.pipe(v.string(), v.parseJson(), OutboxEntrySchema);
 
@@ -19,34 +19,34 @@ function removeEntries(scope: AccountScope, entries: OutboxEntry[]): Promise<voi
   return scope.storage.removeItems(entries.map((entry) => getEntryKey(scope, entry)));
 }
 
-/** Reads the stored entries that are not in memory yet, and sets damaged ones aside. */
+/** Reads the stored entries that are not in memory yet, and sets corrupt ones aside. */
 async function readEntries(scope: AccountScope): Promise<OutboxEntry[]> {
   const known = scope.getState().outbox;
   const knownEntries = new Map(known.entries.map((entry) => [getEntryKey(scope, entry), entry]));
   const entries: OutboxEntry[] = [];
-  const damagedKeys: string[] = [];
+  const corruptKeys: string[] = [];
   for (const key of (await scope.storage.listKeys(scope.keys.outboxPrefix)).sort()) {
     const knownEntry = knownEntries.get(key);
     if (knownEntry) {
       entries.push(knownEntry);
       continue;
     }
-    // A failed read counts as damage; null means that another tab has just removed the entry.
+    // A failed read counts as corruption; null means that another tab has just removed the entry.
     const text = await scope.storage.readItem(key).catch(() => '');
     const parsed = v.safeParse(StoredEntrySchema, text);
     if (parsed.success && getEntryKey(scope, parsed.output) === key) {
       entries.push(parsed.output);
     } else if (text !== null) {
-      damagedKeys.push(key);
+      corruptKeys.push(key);
     }
   }
-  if (damagedKeys.length > known.damagedKeys.length) {
+  if (corruptKeys.length > known.corruptKeys.length) {
     scope.services.crashReporter.recordError(
-      new Error(`Unreadable outbox entries: ${damagedKeys.length}`),
+      new Error(`Unreadable outbox entries: ${corruptKeys.length}`),
     );
   }
-  if (!shallowEqual(damagedKeys, known.damagedKeys)) {
-    scope.dispatch(damagedKeysChanged(damagedKeys));
+  if (!shallowEqual(corruptKeys, known.corruptKeys)) {
+    scope.dispatch(corruptKeysChanged(corruptKeys));
   }
   return entries.sort((left, right) => left.sequence - right.sequence);
 }

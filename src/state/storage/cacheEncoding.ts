@@ -1,6 +1,6 @@
 /*
- * Cached values were validated when they arrived. A checksum detects later damage at a fraction of
- * the cost of validating them again at every start.
+ * Cached values were validated when they arrived. A checksum detects later corruption at a fraction
+ * of the cost of validating them again at every start.
  */
 
 const CHECKSUM_LENGTH = 8;
@@ -19,7 +19,7 @@ export function encodeCacheValue(value: unknown): string {
   return computeChecksum(json) + json;
 }
 
-/** Returns null when `text` is missing or damaged. */
+/** Returns null when `text` is missing or corrupt. */
 export function decodeCacheValue<Value>(text: string | null | undefined): Value | null {
   const json = text?.slice(CHECKSUM_LENGTH);
   return json && text?.startsWith(computeChecksum(json)) ? JSON.parse(json) : null;

@@ -12,7 +12,7 @@ import { editDisplayedWorkout, setUpMemberDevice } from '../../../test/stand-ins
 import { drainMicrotasks } from '../../../test/stand-ins/startTestDevice';
 import { selectCatalogue } from '../catalogue';
 import { selectIsStorageFull } from '../device';
-import { discardDamagedWrites, selectDamagedCount, selectPendingCount } from '../pendingWrites';
+import { discardCorruptWrites, selectCorruptCount, selectPendingCount } from '../pendingWrites';
 import { selectSaves } from '../saves';
 import {
   createSession,
@@ -24,7 +24,7 @@ import {
 import { selectOwnWorkouts } from '../workouts';
 import { createWorkout } from '../workoutWrites';
 
-const DAMAGES: [string, (text: string) => string][] = [
+const CORRUPTIONS: [string, (text: string) => string][] = [
   ['truncated', (text) => text.slice(0, -5)],
   ['empty', () => ''],
   [
@@ -33,9 +33,9 @@ const DAMAGES: [string, (text: string) => string][] = [
   ],
 ];
 
-describe.each(DAMAGES)('a stored value that is %s', (_name, damageText) => {
-  function damageItems(items: Map<string, string>, keyPart: string) {
-    items.forEach((text, key) => key.includes(keyPart) && items.set(key, damageText(text)));
+describe.each(CORRUPTIONS)('a stored value that is %s', (_name, corruptText) => {
+  function corruptItems(items: Map<string, string>, keyPart: string) {
+    items.forEach((text, key) => key.includes(keyPart) && items.set(key, corruptText(text)));
   }
 
   it.each(['/partitions/', '/summary', '/catalogue'])(
@@ -45,7 +45,7 @@ describe.each(DAMAGES)('a stored value that is %s', (_name, damageText) => {
       const workout = await member.addWorkout();
       const session = await member.api.createSession(buildSessionInput());
       await device.enterForeground();
-      damageItems(device.storage.items, keyPart);
+      corruptItems(device.storage.items, keyPart);
       await device.restartApp();
       expect([device.select(selectOwnWorkouts), device.select(selectRecentSessions)]).toEqual([
         [workout],
@@ -59,17 +59,17 @@ describe.each(DAMAGES)('a stored value that is %s', (_name, damageText) => {
     const { device, member } = await setUpMemberDevice();
     await device.setConnected(false);
     await device.runThunk(createSession(buildSessionInput()));
-    damageItems(device.storage.items, '/outbox/');
+    corruptItems(device.storage.items, '/outbox/');
     await device.runThunk(createSession(buildSessionInput()));
     await device.restartApp();
     await device.setConnected(true);
 
     expect(await fetchCollection(member.api, 'sessions')).toHaveLength(1);
-    expect(device.select(selectDamagedCount)).toBe(1);
+    expect(device.select(selectCorruptCount)).toBe(1);
     expect(device.crashReports.errors).toEqual([new Error('Unreadable outbox entries: 1')]);
-    await device.runThunk(discardDamagedWrites());
+    await device.runThunk(discardCorruptWrites());
     await device.restartApp();
-    expect(device.select(selectDamagedCount)).toBe(0);
+    expect(device.select(selectCorruptCount)).toBe(0);
   });
 });
 
@@ -132,7 +132,7 @@ describe('a full disk', () => {
     expect(device.select(selectIsStorageFull)).toBe(false);
   });
 
-  it('gives up a saved workout before a finished one', async () => {
+  it('evicts a saved workout to store a finished one', async () => {
     const { server, device, member } = await setUpMemberDevice();
     const author = await registerMember(server, { isPublic: true });
     await member.api.saveWorkout((await author.addWorkout()).id);

@@ -12,7 +12,7 @@ import { selectAuthStatus, selectUser } from '../auth';
 import { selectCatalogue, selectExercisesById } from '../catalogue';
 import { selectAppearance } from '../device';
 import { defineLocalDocument } from '../localDocument';
-import { selectDamagedCount, selectPendingWrites, selectRefusedWrites } from '../pendingWrites';
+import { selectCorruptCount, selectPendingWrites, selectRefusedWrites } from '../pendingWrites';
 import { selectSaves } from '../saves';
 import { selectRecentSessions } from '../sessions';
 import { selectShares } from '../shares';
@@ -39,7 +39,7 @@ describe('storage written in format 1', () => {
   });
 
   it('restores every kind of outbox entry', () => {
-    expect(device.select(selectDamagedCount)).toBe(0);
+    expect(device.select(selectCorruptCount)).toBe(0);
     expect(new Set(device.select(selectPendingWrites).map(({ kind }) => kind)).size).toBe(12);
     expect(device.select(selectRefusedWrites)).toMatchObject([{ refusal: { code: 'nameTaken' } }]);
   });

@@ -22,8 +22,8 @@ const SUFFIX_TERM_WEIGHTS = { up: 1.25, grip: 0.4 };
 
 export type IndexedExercise = {
   exercise: Exercise;
-  /** Position in the indexed list, which breaks ties. */
-  position: number;
+  /** Breaks ties between equal scores. */
+  catalogueIndex: number;
   /** The distinct terms of the name, then those of each alias. */
   names: string[][];
 };
@@ -37,11 +37,11 @@ export type SearchIndex = {
   findFamilies: (terms: string[]) => string[];
 };
 
-function toIndexedExercise(exercise: Exercise, position: number): IndexedExercise {
+function toIndexedExercise(exercise: Exercise, catalogueIndex: number): IndexedExercise {
   const names = [exercise.name, ...exercise.aliases].map((name) => [
     ...new Set(splitIntoWords(name).flatMap(expandSynonym)),
   ]);
-  return { exercise, position, names };
+  return { exercise, catalogueIndex, names };
 }
 
 function getTagTerms({ equipment, muscleGroups, pattern }: Exercise): string[] {

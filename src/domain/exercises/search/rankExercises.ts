@@ -78,13 +78,13 @@ function scoreName(name: string[], matches: TermMatches, query: WeightedQuery, i
   const similarity = sharedWeight / (nameWeight + unsharedQueryWeight);
   const isIdentical =
     name.length === query.terms.length &&
-    name.every((term, position) => term === query.terms[position]?.exactTerm);
+    name.every((term, termIndex) => term === query.terms[termIndex]?.exactTerm);
   return score + similarity * SIMILARITY_BONUS + (isIdentical ? IDENTICAL_NAME_BONUS : 0);
 }
 
 function namesMuscleGroup({ exactTerm }: QueryTerm, { muscleGroups }: Exercise): boolean {
   return MUSCLE_TERMS[muscleGroups[0]].some(
-    (term, position) => term === exactTerm && (position === 0 || BODY_REGION_TERMS.has(term)),
+    (term, termIndex) => term === exactTerm && (termIndex === 0 || BODY_REGION_TERMS.has(term)),
   );
 }
 
@@ -98,8 +98,8 @@ function scoreRelevance(
     return MUSCLE_GROUP_QUERY_SCORE;
   }
   const nameScores = names.map(
-    (name, position) =>
-      scoreName(name, matches, query, index) + (position === 0 ? DISPLAYED_NAME_BONUS : 0),
+    (name, nameIndex) =>
+      scoreName(name, matches, query, index) + (nameIndex === 0 ? DISPLAYED_NAME_BONUS : 0),
   );
   const isMatchVisible = names[0]?.some((term) =>
     query.terms.some(({ candidates }) => candidates.has(term)),
@@ -132,7 +132,8 @@ export function rankExercises(queryTerms: QueryTerm[], index: SearchIndex): Exer
       entry.exercise.popularity * POPULARITY_BONUS,
     matchedWeight: sumWeights(matches.keys()),
   })).sort(
-    (first, second) => second.score - first.score || first.entry.position - second.entry.position,
+    (first, second) =>
+      second.score - first.score || first.entry.catalogueIndex - second.entry.catalogueIndex,
   );
 
   const minMatchedWeight = (hits[0]?.matchedWeight ?? 0) * MIN_MATCHED_WEIGHT_RATIO;

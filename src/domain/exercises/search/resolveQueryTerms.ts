@@ -54,7 +54,7 @@ function findCorrections(word: string, spellings: Spellings): string[][] {
   return Array.from(spellings.fuzzyGet(word, 1).values(), ([terms]) => terms);
 }
 
-/** Merges the shortest of `termLists` by position: "leg press" or "leg curl" gives two terms. */
+/** Merges the shortest of `termLists` by index: "leg press" or "leg curl" gives two terms. */
 function mergeTermLists(termLists: string[][]): QueryTerm[] {
   if (termLists.length === 0) return [];
   const length = Math.min(...termLists.map((terms) => terms.length));

@@ -1,22 +1,22 @@
 import { hasFailureCode, RequestError, type RequestFailure } from '@/api/RequestError';
 
 import { captureOutcome } from '../core/tasks';
-import type { AccountScope, Lane, LaneResult } from '../core/types';
+import type { AccountScope, Channel, ChannelResult } from '../core/types';
 import { getRecordType, type OutboxEntry, reviseEntry } from './entry';
 import { isReadyToSend, takesReleasedName } from './ordering';
 import { editOutbox, loadOutbox } from './persistence';
 import { sendEntry } from './sendEntry';
 
 /** After one of these, every other entry would fail as well. */
-const LANE_FAILURE_CODES = ['offline', 'rateLimited', 'unauthenticated'] as const;
+const CHANNEL_FAILURE_CODES = ['offline', 'rateLimited', 'unauthenticated'] as const;
 const TRANSIENT_FAILURE_CODES = [
-  ...LANE_FAILURE_CODES,
+  ...CHANNEL_FAILURE_CODES,
   'timeout',
   'internal',
   'unavailable',
 ] as const;
 
-function getLane({ write }: OutboxEntry): Lane {
+function getChannel({ write }: OutboxEntry): Channel {
   return getRecordType(write) === 'photo' ? 'photos' : 'records';
 }
 
@@ -53,9 +53,9 @@ async function settleEntry(scope: AccountScope, entry: OutboxEntry): Promise<voi
   await removeAcknowledgedEntry(scope, entry);
 }
 
-/** Tries each ready entry of `lane` once, one at a time. The two lanes run concurrently. */
-export function flushLane(scope: AccountScope, lane: Lane): Promise<LaneResult> {
-  return scope.coalescers[lane](async () => {
+/** Tries each ready entry of `channel` once, one at a time. The two channels run concurrently. */
+export function flushChannel(scope: AccountScope, channel: Channel): Promise<ChannelResult> {
+  return scope.coalescers[channel](async () => {
     const failedIds = new Set<string>();
     let hasSettledEntries = false;
     for (;;) {
@@ -63,7 +63,7 @@ export function flushLane(scope: AccountScope, lane: Lane): Promise<LaneResult> 
       const entries = await loadOutbox(scope);
       const entry = entries.find(
         (candidate) =>
-          getLane(candidate) === lane &&
+          getChannel(candidate) === channel &&
           !failedIds.has(candidate.id) &&
           isReadyToSend(candidate, entries),
       );
@@ -73,7 +73,7 @@ export function flushLane(scope: AccountScope, lane: Lane): Promise<LaneResult> 
       const outcome = await captureOutcome(scope.device, () => settleEntry(scope, entry));
       if (outcome.ok) {
         hasSettledEntries = true;
-      } else if (LANE_FAILURE_CODES.some((code) => code === outcome.failure.code)) {
+      } else if (CHANNEL_FAILURE_CODES.some((code) => code === outcome.failure.code)) {
         return { hasSettledEntries, needsRetry: true };
       } else {
         failedIds.add(entry.id);
