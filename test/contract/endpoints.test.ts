@@ -37,7 +37,7 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
 
   async function setUpPublicWorkout() {
     const owner = await registerMember(server, { isPublic: true });
-    return { owner, stranger: await registerMember(server), workout: await owner.addWorkout() };
+    return { owner, nonOwner: await registerMember(server), workout: await owner.addWorkout() };
   }
 
   async function registerTrainer() {
@@ -74,18 +74,18 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
     });
 
     it("takes a deleted account's saves out of the count", async () => {
-      const { owner, stranger, workout } = await setUpPublicWorkout();
-      await stranger.api.saveWorkout(workout.id);
-      await stranger.api.deleteMe();
+      const { owner, nonOwner, workout } = await setUpPublicWorkout();
+      await nonOwner.api.saveWorkout(workout.id);
+      await nonOwner.api.deleteMe();
       expect(await owner.api.getWorkout(workout.id)).toMatchObject({ saveCount: 0 });
     });
 
     it("lists a profile's workouts only while it is public", async () => {
-      const { owner, stranger, workout } = await setUpPublicWorkout();
+      const { owner, nonOwner, workout } = await setUpPublicWorkout();
       const username = `@${owner.user.username.toUpperCase()}`;
-      expect((await stranger.api.getProfile(username)).workouts.items).toEqual([workout]);
+      expect((await nonOwner.api.getProfile(username)).workouts.items).toEqual([workout]);
       await owner.api.updateMe({ isPublic: false });
-      expect(await stranger.api.getProfile(username)).toMatchObject({
+      expect(await nonOwner.api.getProfile(username)).toMatchObject({
         isPublic: false,
         workouts: { items: [] },
       });
@@ -162,7 +162,7 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
 
     it('refuses every write by someone other than the owner', async () => {
       const {
-        stranger: { api },
+        nonOwner: { api },
         workout: { id, updatedAt },
       } = await setUpPublicWorkout();
       await expectRefusal(api.createWorkout({ ...buildContent(), id }), 'forbidden');
@@ -189,36 +189,36 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
     });
 
     it('searches and filters Discover, most saved first', async () => {
-      const { owner, stranger } = await setUpPublicWorkout();
+      const { owner, nonOwner } = await setUpPublicWorkout();
       const q = `50% & ${randomUUID().slice(0, 8)}`;
       await owner.addWorkout({ name: `${q} a` });
       const saved = await owner.addWorkout({ name: `${q} b`, durationMin: 45 });
       await owner.addWorkout({ name: `${q} c`, durationMin: 90 });
       await owner.addWorkout({ name: `${q} d`, visibility: 'private' });
-      await stranger.api.saveWorkout(saved.id);
-      const { items } = await stranger.api.listDiscover({ q, durationMin: [30, 45], goal: [] });
+      await nonOwner.api.saveWorkout(saved.id);
+      const { items } = await nonOwner.api.listDiscover({ q, durationMin: [30, 45], goal: [] });
       expect(items.map(({ name }) => name)).toEqual([`${q} b`, `${q} a`]);
     });
   });
 
   describe('featuring', () => {
     it('Acceptance check 11: Featuring rights', async () => {
-      const { owner, stranger, workout } = await setUpPublicWorkout();
+      const { owner, nonOwner, workout } = await setUpPublicWorkout();
       await expectRefusal(owner.api.setFeatured(workout.id, true), 'forbidden');
-      await expectRefusal(stranger.api.setFeatured(workout.id, true), 'forbidden');
+      await expectRefusal(nonOwner.api.setFeatured(workout.id, true), 'forbidden');
       expect(await owner.api.getWorkout(workout.id)).toMatchObject({ featured: false });
     });
 
     it("syncs a trainer's pick to every member until its owner changes it", async () => {
-      const { owner, stranger, workout } = await setUpPublicWorkout();
+      const { owner, nonOwner, workout } = await setUpPublicWorkout();
       const featured = await (await registerTrainer()).api.setFeatured(workout.id, true);
-      expect(await fetchCollection(stranger.api, 'featured')).toEqual([featured]);
+      expect(await fetchCollection(nonOwner.api, 'featured')).toEqual([featured]);
       await owner.api.updateWorkout(workout.id, {
         ...pickWorkoutContent(workout),
         name: 'Edited',
         updatedAt: workout.updatedAt,
       });
-      expect(await fetchCollection(stranger.api, 'featured')).toEqual([]);
+      expect(await fetchCollection(nonOwner.api, 'featured')).toEqual([]);
     });
 
     it('refuses to feature a private workout', async () => {
@@ -233,7 +233,7 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
   describe('library', () => {
     it('counts a repeated save and a repeated unsave once', async () => {
       const {
-        stranger: { api },
+        nonOwner: { api },
         workout: { id },
       } = await setUpPublicWorkout();
       const replies = [
@@ -246,18 +246,18 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
     });
 
     it('refuses to save a workout that is private or deleted', async () => {
-      const { owner, stranger, workout } = await setUpPublicWorkout();
+      const { owner, nonOwner, workout } = await setUpPublicWorkout();
       await owner.api.updateMe({ isPublic: false });
-      await expectRefusal(stranger.api.saveWorkout(workout.id), 'notPublic');
+      await expectRefusal(nonOwner.api.saveWorkout(workout.id), 'notPublic');
       await owner.api.deleteWorkout(workout.id);
-      await expectRefusal(stranger.api.saveWorkout(workout.id), 'notFound');
+      await expectRefusal(nonOwner.api.saveWorkout(workout.id), 'notFound');
     });
 
     it('keeps only the name of a saved workout that went private', async () => {
-      const { owner, stranger, workout } = await setUpPublicWorkout();
-      await stranger.api.saveWorkout(workout.id);
+      const { owner, nonOwner, workout } = await setUpPublicWorkout();
+      await nonOwner.api.saveWorkout(workout.id);
       await owner.api.updateMe({ isPublic: false });
-      expect(await fetchCollection(stranger.api, 'saves')).toMatchObject([
+      expect(await fetchCollection(nonOwner.api, 'saves')).toMatchObject([
         { name: workout.name, workout: null },
       ]);
     });
@@ -271,20 +271,20 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
     });
 
     it('syncs a share until it is dismissed', async () => {
-      const { owner, stranger, workout } = await setUpPublicWorkout();
-      await server.deliverShare(owner.token, workout.id, stranger.user.username);
-      expect(await fetchCollection(stranger.api, 'shares')).toMatchObject([
+      const { owner, nonOwner, workout } = await setUpPublicWorkout();
+      await server.deliverShare(owner.token, workout.id, nonOwner.user.username);
+      expect(await fetchCollection(nonOwner.api, 'shares')).toMatchObject([
         { fromUsername: owner.user.username, workout },
       ]);
-      await stranger.api.dismissShare(workout.id);
-      expect(await fetchCollection(stranger.api, 'shares')).toEqual([]);
+      await nonOwner.api.dismissShare(workout.id);
+      expect(await fetchCollection(nonOwner.api, 'shares')).toEqual([]);
     });
   });
 
   describe('sessions', () => {
     it('records and counts a session once when its id is posted twice at once', async () => {
       const {
-        stranger: { api },
+        nonOwner: { api },
         workout,
       } = await setUpPublicWorkout();
       const session = buildSessionInput({ workoutId: workout.id });
@@ -301,17 +301,17 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
     });
 
     it("refuses another account's session id", async () => {
-      const { owner, stranger } = await setUpPublicWorkout();
+      const { owner, nonOwner } = await setUpPublicWorkout();
       const session = buildSessionInput();
       await owner.api.createSession(session);
-      await expectRefusal(stranger.api.createSession(session), 'forbidden');
+      await expectRefusal(nonOwner.api.createSession(session), 'forbidden');
     });
 
     it('marks the session of a deleted workout', async () => {
-      const { owner, stranger, workout } = await setUpPublicWorkout();
-      await stranger.api.createSession(buildSessionInput({ workoutId: workout.id }));
+      const { owner, nonOwner, workout } = await setUpPublicWorkout();
+      await nonOwner.api.createSession(buildSessionInput({ workoutId: workout.id }));
       await owner.api.deleteWorkout(workout.id);
-      expect(await fetchCollection(stranger.api, 'sessions')).toMatchObject([
+      expect(await fetchCollection(nonOwner.api, 'sessions')).toMatchObject([
         { isWorkoutDeleted: true },
       ]);
     });

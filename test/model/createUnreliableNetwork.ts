@@ -5,15 +5,15 @@ import type { Random } from './createRandom';
 /** Loses, fails and delays calls at random. `onReply` sees every reply, lost ones included. */
 export function createUnreliableNetwork(random: Random, onReply: (reply: unknown) => void) {
   const requestsInFlight = new Set<Promise<unknown>>();
-  const heldReplies: (() => void)[] = [];
+  const deferredReplies: (() => void)[] = [];
   let isReliable = true;
 
   const deliverRequest: Fault = (sendRequest) => sendRequest();
-  const holdReply: Fault = (sendRequest) =>
-    sendRequest().finally(() => new Promise<void>((resolve) => heldReplies.push(resolve)));
+  const deferReply: Fault = (sendRequest) =>
+    sendRequest().finally(() => new Promise<void>((resolve) => deferredReplies.push(resolve)));
   const faults = [
     ...Array<Fault>(9).fill(deliverRequest),
-    ...Array<Fault>(3).fill(holdReply),
+    ...Array<Fault>(3).fill(deferReply),
     ...Array<Fault>(3).fill(loseReply),
     ...(['offline', 'timeout', 'internal', 'unavailable', 'rateLimited'] as const).map(failRequest),
   ];
@@ -32,10 +32,11 @@ export function createUnreliableNetwork(random: Random, onReply: (reply: unknown
 
   return {
     injectFault,
-    releaseOneReply: () => heldReplies.splice(random.pickInteger(heldReplies.length), 1)[0]?.(),
+    releaseOneReply: () =>
+      deferredReplies.splice(random.pickInteger(deferredReplies.length), 1)[0]?.(),
     setReliable(value: boolean): void {
       isReliable = value;
-      heldReplies.splice(0).forEach((releaseReply) => releaseReply());
+      deferredReplies.splice(0).forEach((releaseReply) => releaseReply());
     },
     async waitUntilIdle(): Promise<void> {
       do {

@@ -36,14 +36,14 @@ function checkDisplayedState({ device, model, exerciseId, publicWorkout }: Actor
       (id) =>
         model.creators.get(id) === device && !model.deleters.has(id) && !displayedIds.includes(id),
     ),
-    doubledIds: displayedIds.filter((id, index) => displayedIds.indexOf(id) !== index),
+    duplicateIds: displayedIds.filter((id, index) => displayedIds.indexOf(id) !== index),
     restoredIds: displayedIds.filter((id) => model.deleters.get(id)?.includes(device)),
     isStarred: device.select(selectStarredExerciseIds).has(exerciseId),
     isSaved: device.select(selectIsWorkoutSaved, publicWorkout.id),
     errors: device.crashReports.errors,
   }).toEqual({
     lostIds: [],
-    doubledIds: [],
+    duplicateIds: [],
     restoredIds: [],
     isStarred: model.stars.get(exerciseId) ?? false,
     isSaved: model.saves.get(publicWorkout.id) ?? false,
@@ -51,7 +51,7 @@ function checkDisplayedState({ device, model, exerciseId, publicWorkout }: Actor
   });
 }
 
-/** An edit may vanish only with a deletion that came after it, on its device or on the server. */
+/** An edit may be absent only with a deletion that came after it, on its device or on the server. */
 function listLostEdits(model: Model, workouts: Workout[]) {
   return model.edits
     .filter(({ marker, workoutId, device }) => {

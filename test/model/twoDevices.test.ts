@@ -10,7 +10,7 @@ const SCHEDULE_COUNT = Number(process.env.MODEL_SCHEDULE_COUNT ?? 200);
 const REAL_SERVER_SCHEDULE_COUNT = Math.ceil(SCHEDULE_COUNT / 20);
 const STEP_DURATION_MS = 500;
 
-describe('two devices lose, double and restore nothing', () => {
+describe('two devices lose, duplicate and restore nothing', () => {
   describe('against the stand-in', () => {
     const catalogue = loadCatalogue().filter(({ id }) => MODEL_EXERCISE_IDS.includes(id));
     afterEach(() => void vi.useRealTimers().restoreAllMocks());

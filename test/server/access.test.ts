@@ -16,11 +16,11 @@ import {
   startSharedServer,
 } from './support/fixtures';
 
-const ROLES = ['nobody', 'stranger', 'owner', 'trainer'] as const;
+const ROLES = ['anonymous', 'nonOwner', 'owner', 'trainer'] as const;
 
 /** Every id in a path or a body is one of the owner's. */
 // prettier-ignore
-const STATUSES_BY_ROUTE: Record<string, [nobody: number, stranger: number, owner: number, trainer: number]> = {
+const STATUSES_BY_ROUTE: Record<string, [anonymous: number, nonOwner: number, owner: number, trainer: number]> = {
   'GET /health':                                  [200, 200, 200, 200],
   'GET /server-info':                             [200, 200, 200, 200],
   'GET /.well-known/apple-app-site-association':  [200, 200, 200, 200],
@@ -105,8 +105,8 @@ async function prepareCall(route: string, role: (typeof ROLES)[number]) {
   };
   const other = await createMember(server, { isTrainer: role === 'trainer' });
   const caller: Client = {
-    nobody: createClient(server.url),
-    stranger: other,
+    anonymous: createClient(server.url),
+    nonOwner: other,
     owner,
     trainer: other,
   }[role];
@@ -133,7 +133,7 @@ it('lists every route that the server has', async () => {
 });
 
 it.each(Object.entries(STATUSES_BY_ROUTE))(
-  '%s answers nobody, a stranger, the owner and a trainer with %j',
+  '%s answers an anonymous caller, a non-owner, the owner and a trainer with %j',
   async (route, expectedStatuses) => {
     const statuses = await Promise.all(
       ROLES.map(async (role) => {

@@ -41,55 +41,55 @@ async function interactWithWorkout(member: Member, workoutId: string, recipient:
   await member.fetchBody(`POST /workouts/${workoutId}/shares`, { username: recipient.username });
 }
 
-/** Gives `leaver` rows in every table, in both directions with `friend`. */
-async function createEntangledMembers() {
-  const [leaver, friend] = await Promise.all([createMember(server), createMember(server)]);
-  const [leaversWorkout, friendsWorkout] = await Promise.all([
-    postWorkout(leaver),
+/** Gives `member` rows in every table, in both directions with `friend`. */
+async function setUpInteractingMembers() {
+  const [member, friend] = await Promise.all([createMember(server), createMember(server)]);
+  const [membersWorkout, friendsWorkout] = await Promise.all([
+    postWorkout(member),
     postWorkout(friend),
   ]);
-  await postPhoto(leaver, leaversWorkout.id);
-  await interactWithWorkout(leaver, friendsWorkout.id, friend);
-  await interactWithWorkout(friend, leaversWorkout.id, leaver);
-  await leaver.fetchBody('PUT /stars/push-up');
-  await leaver.fetchBody(`DELETE /sessions/${randomUUID()}`);
+  await postPhoto(member, membersWorkout.id);
+  await interactWithWorkout(member, friendsWorkout.id, friend);
+  await interactWithWorkout(friend, membersWorkout.id, member);
+  await member.fetchBody('PUT /stars/push-up');
+  await member.fetchBody(`DELETE /sessions/${randomUUID()}`);
   const rival = await createMember(server);
-  await leaver.fetchBody(`PUT /blocks/${rival.username}`);
-  await rival.fetchBody(`PUT /blocks/${leaver.username}`);
-  return { leaver, friend, leaversWorkout, friendsWorkout };
+  await member.fetchBody(`PUT /blocks/${rival.username}`);
+  await rival.fetchBody(`PUT /blocks/${member.username}`);
+  return { member, friend, membersWorkout, friendsWorkout };
 }
 
 it('leaves no row that names the member', async () => {
-  const { leaver } = await createEntangledMembers();
-  const identifiers = [leaver.uid, leaver.username, leaver.email];
+  const { member } = await setUpInteractingMembers();
+  const identifiers = [member.uid, member.username, member.email];
   const tablesWithoutMembers = ['deleted_workouts', 'exercises', 'photos'];
   const memberTables = (await listTables()).filter(
     (table) => !tablesWithoutMembers.includes(table),
   );
   expect(await listTablesContaining(identifiers)).toEqual(memberTables);
 
-  await leaver.fetchBody('DELETE /me');
+  await member.fetchBody('DELETE /me');
 
   expect(await listTablesContaining(identifiers)).toEqual([]);
 });
 
 it("keeps only the ids of the member's workouts, and others' sessions of them", async () => {
-  const { leaver, leaversWorkout } = await createEntangledMembers();
-  await leaver.fetchBody('DELETE /me');
+  const { member, membersWorkout } = await setUpInteractingMembers();
+  await member.fetchBody('DELETE /me');
 
-  expect(await listTablesContaining([leaversWorkout.id])).toEqual(['deleted_workouts', 'sessions']);
+  expect(await listTablesContaining([membersWorkout.id])).toEqual(['deleted_workouts', 'sessions']);
 });
 
 it("lowers the save count of others' workouts", async () => {
-  const { leaver, friend, friendsWorkout } = await createEntangledMembers();
-  await leaver.fetchBody('DELETE /me');
+  const { member, friend, friendsWorkout } = await setUpInteractingMembers();
+  await member.fetchBody('DELETE /me');
 
   expect((await fetchWorkout(friend, friendsWorkout.id)).saveCount).toBe(0);
 });
 
 it("marks others' sessions as those of a deleted workout", async () => {
-  const { leaver, friend } = await createEntangledMembers();
-  await leaver.fetchBody('DELETE /me');
+  const { member, friend } = await setUpInteractingMembers();
+  await member.fetchBody('DELETE /me');
 
   expect(await friend.fetchAllItems('/sessions')).toMatchObject([
     { isWorkoutDeleted: true, muscleGroups: ['chest'] },

@@ -15,21 +15,21 @@ import {
 
 const server = await startSharedServer();
 const sql = server.database.$client;
-const visitor = createClient(server.url);
+const anonymousClient = createClient(server.url);
 
 function buildSignUp(overrides: object = {}) {
   const username = createUniqueName();
   return { username, email: `${username}@example.com`, password: PASSWORD, ...overrides };
 }
 
-function sendSignIn(email: string, password: string, client = visitor) {
+function sendSignIn(email: string, password: string, client = anonymousClient) {
   return client.sendRequest<Credentials>('POST /auth/signin', { email, password });
 }
 
 describe('sign-up', () => {
   it('returns a token for a new private member', async () => {
     const input = buildSignUp({ username: ' Maya_1 ', email: ' Maya@Example.com ' });
-    const { token } = await visitor.fetchBody<Credentials>('POST /auth/signup', input);
+    const { token } = await anonymousClient.fetchBody<Credentials>('POST /auth/signup', input);
 
     expect(await createClient(server.url, token).fetchBody('GET /me')).toEqual({
       uid: expect.any(String),
@@ -43,14 +43,17 @@ describe('sign-up', () => {
   });
 
   it('stores the password as Argon2id with 19 MiB and 2 passes', async () => {
-    const { user } = await visitor.fetchBody<Credentials>('POST /auth/signup', buildSignUp());
+    const { user } = await anonymousClient.fetchBody<Credentials>(
+      'POST /auth/signup',
+      buildSignUp(),
+    );
     const [row] = await sql`select password_hash from users where uid = ${user.uid}`;
 
     expect(row?.password_hash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
   });
 
   it('stores only the hash of the token', async () => {
-    const { token, user } = await visitor.fetchBody<Credentials>(
+    const { token, user } = await anonymousClient.fetchBody<Credentials>(
       'POST /auth/signup',
       buildSignUp(),
     );
@@ -67,7 +70,7 @@ describe('sign-up', () => {
     const member = await createMember(server);
     const input = buildSignUp({ [field]: ` ${member[field].toUpperCase()} ` });
 
-    expect(await visitor.sendRequest('POST /auth/signup', input)).toMatchObject({
+    expect(await anonymousClient.sendRequest('POST /auth/signup', input)).toMatchObject({
       status: 409,
       body: { code, fields: { [field]: expect.any(String) } },
     });
@@ -76,7 +79,7 @@ describe('sign-up', () => {
   it('gives a username to one of several simultaneous sign-ups', async () => {
     const username = createUniqueName();
     const replies = await runConcurrently(3, () =>
-      visitor.sendRequest('POST /auth/signup', buildSignUp({ username })),
+      anonymousClient.sendRequest('POST /auth/signup', buildSignUp({ username })),
     );
 
     expect(replies.map((reply) => reply.status).sort()).toEqual([201, 409, 409]);
@@ -88,7 +91,7 @@ describe('sign-up', () => {
     [128, 201],
     [129, 400],
   ])('answers a password of %i emoji with %i', async (length, status) => {
-    const reply = await visitor.sendRequest(
+    const reply = await anonymousClient.sendRequest(
       'POST /auth/signup',
       buildSignUp({ password: '💪'.repeat(length) }),
     );
@@ -97,7 +100,7 @@ describe('sign-up', () => {
   });
 
   it('ignores isTrainer', async () => {
-    const { user } = await visitor.fetchBody<Credentials>(
+    const { user } = await anonymousClient.fetchBody<Credentials>(
       'POST /auth/signup',
       buildSignUp({ isTrainer: true }),
     );

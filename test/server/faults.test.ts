@@ -100,8 +100,8 @@ it('finishes a request in progress and then closes its keep-alive connection', a
   await expect(closed).resolves.toBeUndefined();
 });
 
-describe('a server whose database goes away', () => {
-  async function cutDatabaseDuringWrites() {
+describe('a server whose database becomes unreachable', () => {
+  async function disconnectDatabaseDuringWrites() {
     const proxy = await startDatabaseProxy(server.databaseUrl);
     const proxiedServer = await startServer({ ...TEST_SETTINGS, DATABASE_URL: proxy.url });
     onTestFinished(() => proxiedServer.close().finally(proxy.stopForwarding));
@@ -110,7 +110,7 @@ describe('a server whose database goes away', () => {
   }
 
   it('answers 503, also to the writes in progress', async () => {
-    const { member, failures } = await cutDatabaseDuringWrites();
+    const { member, failures } = await disconnectDatabaseDuringWrites();
 
     expect(failures).toEqual(new Set([503]));
     for (const route of ['GET /health', 'GET /workouts/discover']) {
@@ -122,7 +122,7 @@ describe('a server whose database goes away', () => {
   });
 
   it('recovers without a restart', async () => {
-    const { proxy, member } = await cutDatabaseDuringWrites();
+    const { proxy, member } = await disconnectDatabaseDuringWrites();
     await proxy.resumeForwarding();
 
     await vi.waitFor(async () => {
@@ -139,17 +139,17 @@ it('logs no password, token, e-mail address or link id, even for a failed query'
   await sql`alter table users add constraint forced_failure check (username <> 'doomed')`;
   const serverProcess = spawnServer({ DATABASE_URL: server.databaseUrl });
   const url = await serverProcess.waitForUrl();
-  const visitor = createClient(url);
+  const anonymousClient = createClient(url);
   const account = { email: 'secret@example.com', username: 'logged', password: PASSWORD };
 
-  const failure = await visitor.sendRequest('POST /auth/signup', {
+  const failure = await anonymousClient.sendRequest('POST /auth/signup', {
     ...account,
     username: 'doomed',
   });
-  const { token } = await visitor.fetchBody<Credentials>('POST /auth/signup', account);
-  await visitor.sendRequest('POST /auth/signup', account);
-  await visitor.sendRequest('POST /auth/signin', JSON.stringify(account).slice(0, -1));
-  await visitor.sendRequest(`GET /unknown?email=${account.email}`);
+  const { token } = await anonymousClient.fetchBody<Credentials>('POST /auth/signup', account);
+  await anonymousClient.sendRequest('POST /auth/signup', account);
+  await anonymousClient.sendRequest('POST /auth/signin', JSON.stringify(account).slice(0, -1));
+  await anonymousClient.sendRequest(`GET /unknown?email=${account.email}`);
   const member = createClient(url, token);
   await member.sendRequest(`GET /users/${account.email}`);
   const { id } = await fetchWorkout(member, (await postWorkout(member)).id);

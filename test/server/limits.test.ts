@@ -49,14 +49,14 @@ describe('the rate limit of an account', () => {
     expect(Number(reply.headers.get('retry-after'))).toBeGreaterThan(0);
   });
 
-  it('spares other members at the same address', async () => {
+  it('does not apply to other members at the same address', async () => {
     const { limitedServer } = await exhaustLimit();
-    const neighbour = await createMember(limitedServer);
+    const otherMember = await createMember(limitedServer);
 
-    expect((await neighbour.sendRequest('GET /me')).status).toBe(200);
+    expect((await otherMember.sendRequest('GET /me')).status).toBe(200);
   });
 
-  it('spares photos', async () => {
+  it('does not apply to photos', async () => {
     const { member, photoPath } = await exhaustLimit();
     const replies = await runConcurrently(3, () => member.sendRequest(`GET ${photoPath}`));
 

@@ -15,7 +15,7 @@ import {
 } from './support/fixtures';
 
 const server = await startSharedServer();
-const visitor = createClient(server.url);
+const anonymousClient = createClient(server.url);
 const owner = await createMember(server);
 const redJpeg = await drawImage({ width: 800, height: 600, background: 'red' }).jpeg().toBuffer();
 
@@ -25,12 +25,14 @@ async function createWorkoutWithPhoto(jpeg?: Buffer) {
 }
 
 async function fetchMetadata(path: string) {
-  return sharp((await visitor.sendRequest(`GET ${path}`)).bytes).metadata();
+  return sharp((await anonymousClient.sendRequest(`GET ${path}`)).bytes).metadata();
 }
 
 function fetchStatuses(photoPath: string): Promise<number[]> {
   const paths = [photoPath, getThumbnailPath(photoPath)];
-  return Promise.all(paths.map(async (path) => (await visitor.sendRequest(`GET ${path}`)).status));
+  return Promise.all(
+    paths.map(async (path) => (await anonymousClient.sendRequest(`GET ${path}`)).status),
+  );
 }
 
 /** Returns a valid JPEG followed by zeros. */
@@ -77,7 +79,7 @@ describe('a 4000×3000 photo with EXIF orientation 6 and a location', async () =
   });
 
   it('may be cached for a year and shown on any origin', async () => {
-    const { headers } = await visitor.sendRequest(`GET ${photoPath}`);
+    const { headers } = await anonymousClient.sendRequest(`GET ${photoPath}`);
 
     expect(Object.fromEntries(headers)).toMatchObject({
       'content-type': 'image/jpeg',

@@ -75,7 +75,7 @@ it('does not restore a deleted session on a repeated create', async () => {
   expect(await member.fetchAllItems('/sessions')).toEqual([]);
 });
 
-it('keeps a session deleted when the delete overtakes the create', async () => {
+it('keeps a session deleted when the delete arrives before the create', async () => {
   const member = await createMember(server);
   const input = buildSessionInput();
   await member.fetchBody(`DELETE /sessions/${input.id}`);

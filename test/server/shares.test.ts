@@ -4,7 +4,7 @@ import { createMember, postWorkout, runConcurrently, startSharedServer } from '.
 
 const server = await startSharedServer();
 
-async function createScene() {
+async function setUpSenderAndRecipient() {
   const [sender, recipient] = await Promise.all([createMember(server), createMember(server)]);
   const workout = await postWorkout(sender);
   const sendShare = (username = recipient.username) =>
@@ -13,7 +13,7 @@ async function createScene() {
 }
 
 it('delivers to a username typed with @, spaces and another case', async () => {
-  const { sender, recipient, workout, sendShare } = await createScene();
+  const { sender, recipient, workout, sendShare } = await setUpSenderAndRecipient();
   await sendShare(` @${recipient.username.toUpperCase()} `);
 
   expect(await recipient.fetchAllItems('/shares')).toEqual([
@@ -22,14 +22,14 @@ it('delivers to a username typed with @, spaces and another case', async () => {
 });
 
 it('delivers simultaneous repeats once', async () => {
-  const { recipient, sendShare } = await createScene();
+  const { recipient, sendShare } = await setUpSenderAndRecipient();
   await runConcurrently(3, () => sendShare());
 
   expect(await recipient.fetchAllItems('/shares')).toHaveLength(1);
 });
 
 it('names an unknown username', async () => {
-  const { sendShare } = await createScene();
+  const { sendShare } = await setUpSenderAndRecipient();
 
   expect(await sendShare('nobody_here')).toMatchObject({
     status: 404,
@@ -38,13 +38,13 @@ it('names an unknown username', async () => {
 });
 
 it("refuses the sender's own username", async () => {
-  const { sender, sendShare } = await createScene();
+  const { sender, sendShare } = await setUpSenderAndRecipient();
 
   expect((await sendShare(sender.username)).status).toBe(400);
 });
 
 it('accepts simultaneous repeats of a dismissal', async () => {
-  const { recipient, workout, sendShare } = await createScene();
+  const { recipient, workout, sendShare } = await setUpSenderAndRecipient();
   await sendShare();
   await runConcurrently(3, () => recipient.fetchBody(`DELETE /shares/${workout.id}`));
 
@@ -52,7 +52,7 @@ it('accepts simultaneous repeats of a dismissal', async () => {
 });
 
 it('discards the shares of a sender who is then blocked', async () => {
-  const { sender, recipient, sendShare } = await createScene();
+  const { sender, recipient, sendShare } = await setUpSenderAndRecipient();
   await sendShare();
   await recipient.fetchBody(`PUT /blocks/${sender.username}`);
   await recipient.fetchBody(`DELETE /blocks/${sender.username}`);
@@ -61,7 +61,7 @@ it('discards the shares of a sender who is then blocked', async () => {
 });
 
 it('drops the share of a blocked sender without telling them', async () => {
-  const { sender, recipient, sendShare } = await createScene();
+  const { sender, recipient, sendShare } = await setUpSenderAndRecipient();
   await recipient.fetchBody(`PUT /blocks/${sender.username}`);
   const reply = await sendShare();
   await recipient.fetchBody(`DELETE /blocks/${sender.username}`);
@@ -71,7 +71,7 @@ it('drops the share of a blocked sender without telling them', async () => {
 });
 
 it("hides a blocked member's workout that someone else sends", async () => {
-  const { sender, recipient, workout } = await createScene();
+  const { sender, recipient, workout } = await setUpSenderAndRecipient();
   const friend = await createMember(server);
   await recipient.fetchBody(`PUT /blocks/${sender.username}`);
   await friend.fetchBody(`POST /workouts/${workout.id}/shares`, { username: recipient.username });

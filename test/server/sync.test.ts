@@ -50,15 +50,15 @@ function createDevice(member: Member) {
   return { versions, syncOnce, syncFully, syncCollection };
 }
 
-/** Two synced devices: the owner's of a workout, and that of a fan who saved and received it. */
-async function createScene() {
-  const [owner, fan] = await Promise.all([createMember(server), createMember(server)]);
+/** Two synced devices: the owner's of a workout, and that of a saver who saved and received it. */
+async function setUpSyncedWorkout() {
+  const [owner, saver] = await Promise.all([createMember(server), createMember(server)]);
   const workout = await postWorkout(owner);
-  await fan.fetchBody(`PUT /saves/${workout.id}`);
-  await owner.fetchBody(`POST /workouts/${workout.id}/shares`, { username: fan.username });
-  const [ownersDevice, fansDevice] = [createDevice(owner), createDevice(fan)];
-  await Promise.all([ownersDevice.syncFully(), fansDevice.syncFully()]);
-  return { owner, fan, workout, id: workout.id, ownersDevice, fansDevice };
+  await saver.fetchBody(`PUT /saves/${workout.id}`);
+  await owner.fetchBody(`POST /workouts/${workout.id}/shares`, { username: saver.username });
+  const [ownersDevice, saversDevice] = [createDevice(owner), createDevice(saver)];
+  await Promise.all([ownersDevice.syncFully(), saversDevice.syncFully()]);
+  return { owner, saver, workout, id: workout.id, ownersDevice, saversDevice };
 }
 
 describe.each<[string, (owner: Member, workout: Workout) => Promise<unknown>]>([
@@ -75,7 +75,7 @@ describe.each<[string, (owner: Member, workout: Workout) => Promise<unknown>]>([
   ["its owner's appointment as a trainer", ({ uid }) => setTrainerFlag(server.database, uid, true)],
 ])('after %s', (_, applyChange) => {
   it('the owner receives the workout again', async () => {
-    const { owner, workout, id, ownersDevice } = await createScene();
+    const { owner, workout, id, ownersDevice } = await setUpSyncedWorkout();
     await applyChange(owner, workout);
 
     expect(await ownersDevice.syncCollection('workouts')).toMatchObject([
@@ -84,25 +84,25 @@ describe.each<[string, (owner: Member, workout: Workout) => Promise<unknown>]>([
   });
 
   it.each(['saves', 'shares'])('another member receives it again in %s', async (collection) => {
-    const { owner, fan, workout, id, fansDevice } = await createScene();
+    const { owner, saver, workout, id, saversDevice } = await setUpSyncedWorkout();
     await applyChange(owner, workout);
 
-    expect(await fansDevice.syncCollection(collection)).toMatchObject([
-      { records: [{ workout: await fetchWorkout(fan, id) }] },
+    expect(await saversDevice.syncCollection(collection)).toMatchObject([
+      { records: [{ workout: await fetchWorkout(saver, id) }] },
     ]);
   });
 });
 
 describe("another member's save", () => {
   it('causes no download for a member who saved or received the workout', async () => {
-    const { id, fansDevice } = await createScene();
+    const { id, saversDevice } = await setUpSyncedWorkout();
     await trainer.fetchBody(`PUT /saves/${id}`);
 
-    expect((await fansDevice.syncOnce()).partitions).toEqual([]);
+    expect((await saversDevice.syncOnce()).partitions).toEqual([]);
   });
 
   it.each(['workouts', 'featured'])('updates the count in %s', async (collection) => {
-    const { id, ownersDevice } = await createScene();
+    const { id, ownersDevice } = await setUpSyncedWorkout();
     await trainer.fetchBody(`PUT /workouts/${id}/featured`, { featured: true });
     await ownersDevice.syncFully();
     await trainer.fetchBody(`PUT /saves/${id}`);
@@ -114,16 +114,16 @@ describe("another member's save", () => {
 });
 
 it('sends a save without its workout once the owner turns private', async () => {
-  const { owner, fansDevice } = await createScene();
+  const { owner, saversDevice } = await setUpSyncedWorkout();
   await owner.fetchBody('PATCH /me', { isPublic: false });
 
-  expect(await fansDevice.syncCollection('saves')).toMatchObject([
+  expect(await saversDevice.syncCollection('saves')).toMatchObject([
     { records: [{ workout: null }] },
   ]);
 });
 
 it('sends an emptied partition once, with a null version', async () => {
-  const { owner, id, ownersDevice } = await createScene();
+  const { owner, id, ownersDevice } = await setUpSyncedWorkout();
   await owner.fetchBody(`DELETE /workouts/${id}`);
 
   expect((await ownersDevice.syncOnce()).partitions).toEqual([
@@ -133,35 +133,35 @@ it('sends an emptied partition once, with a null version', async () => {
 });
 
 it('sends only the month whose workout was deleted', async () => {
-  const { owner, fan, id, fansDevice } = await createScene();
-  await fan.fetchBody('POST /sessions', buildSessionInput({ workoutId: id, date: '2026-05-31' }));
-  await fan.fetchBody('POST /sessions', buildSessionInput({ date: '2026-06-01' }));
-  await fansDevice.syncFully();
+  const { owner, saver, id, saversDevice } = await setUpSyncedWorkout();
+  await saver.fetchBody('POST /sessions', buildSessionInput({ workoutId: id, date: '2026-05-31' }));
+  await saver.fetchBody('POST /sessions', buildSessionInput({ date: '2026-06-01' }));
+  await saversDevice.syncFully();
   await owner.fetchBody(`DELETE /workouts/${id}`);
 
-  expect(await fansDevice.syncCollection('sessions')).toMatchObject([
+  expect(await saversDevice.syncCollection('sessions')).toMatchObject([
     { bucket: '2026-05', records: [{ isWorkoutDeleted: true }] },
   ]);
 });
 
 it('sends the stars that remain after repeated stars and unstars', async () => {
-  const { fan, fansDevice } = await createScene();
+  const { saver, saversDevice } = await setUpSyncedWorkout();
   for (const route of ['PUT /stars/plank', 'PUT /stars/push-up', 'DELETE /stars/plank']) {
-    await runConcurrently(3, () => fan.fetchBody(route));
+    await runConcurrently(3, () => saver.fetchBody(route));
   }
 
-  expect(await fansDevice.syncCollection('stars')).toMatchObject([
+  expect(await saversDevice.syncCollection('stars')).toMatchObject([
     { bucket: 'all', records: [{ exerciseId: 'push-up' }] },
   ]);
 });
 
 it('pairs each version with the same records while a write keeps changing them', async () => {
-  const { owner, fan } = await createScene();
+  const { owner, saver } = await setUpSyncedWorkout();
   const availabilityByVersion = new Map<unknown, Set<boolean>>();
 
   await runConcurrently(40, async (index) => {
     await owner.fetchBody('PATCH /me', { isPublic: index % 2 === 0 });
-    const { partitions } = await createDevice(fan).syncOnce();
+    const { partitions } = await createDevice(saver).syncOnce();
     const saves = partitions.find((partition) => partition.collection === 'saves');
     const seen = availabilityByVersion.get(saves?.version) ?? new Set();
     availabilityByVersion.set(saves?.version, seen.add(saves?.records[0]?.workout !== null));
@@ -173,35 +173,35 @@ it('pairs each version with the same records while a write keeps changing them',
 });
 
 it('sends a record with exactly the fields that its own endpoint gives', async () => {
-  const { owner, id } = await createScene();
+  const { owner, id } = await setUpSyncedWorkout();
   const [partition] = await createDevice(owner).syncCollection('workouts');
 
   expect(partition?.records).toEqual([await fetchWorkout(owner, id)]);
 });
 
 it('sends blocked members', async () => {
-  const { owner, fan, fansDevice } = await createScene();
-  await fan.fetchBody(`PUT /blocks/${owner.usernameLower}`);
+  const { owner, saver, saversDevice } = await setUpSyncedWorkout();
+  await saver.fetchBody(`PUT /blocks/${owner.usernameLower}`);
 
-  expect(await fansDevice.syncCollection('blocks')).toMatchObject([
+  expect(await saversDevice.syncCollection('blocks')).toMatchObject([
     { records: [{ username: owner.username }] },
   ]);
 });
 
 it("sends a new member nothing of others' data but featured workouts", async () => {
-  const { fan } = await createScene();
-  await fan.fetchBody('PUT /stars/plank');
-  await fan.fetchBody('POST /sessions', buildSessionInput());
+  const { saver } = await setUpSyncedWorkout();
+  await saver.fetchBody('PUT /stars/plank');
+  await saver.fetchBody('POST /sessions', buildSessionInput());
   const { partitions } = await createDevice(await createMember(server)).syncOnce();
 
   expect(partitions.filter((partition) => partition.collection !== 'featured')).toEqual([]);
 });
 
 it('ignores unknown collections', async () => {
-  const { fansDevice } = await createScene();
-  Object.assign(fansDevice.versions, { 'programmes/all': 'abc', 'constructor/all': 'abc' });
+  const { saversDevice } = await setUpSyncedWorkout();
+  Object.assign(saversDevice.versions, { 'programmes/all': 'abc', 'constructor/all': 'abc' });
 
-  expect(await fansDevice.syncOnce()).toMatchObject({ partitions: [], hasMore: false });
+  expect(await saversDevice.syncOnce()).toMatchObject({ partitions: [], hasMore: false });
 });
 
 describe('with 500 saves and 2,500 sessions', async () => {

@@ -23,8 +23,8 @@ const server = await startSharedServer();
 const trainer = await createMember(server, { isTrainer: true });
 
 /** Creates a featured workout, and then puts it into `state`. */
-async function createScene(state: (typeof STATES)[number]) {
-  const [owner, stranger] = await Promise.all([createMember(server), createMember(server)]);
+async function setUpWorkout(state: (typeof STATES)[number]) {
+  const [owner, nonOwner] = await Promise.all([createMember(server), createMember(server)]);
   const created = await postWorkout(owner);
   const { id } = created;
   await trainer.fetchBody(`PUT /workouts/${id}/featured`, { featured: true });
@@ -35,7 +35,7 @@ async function createScene(state: (typeof STATES)[number]) {
   } else if (state === 'hidden by a trainer') {
     await trainer.fetchBody(`PUT /workouts/${id}/hidden`, { reason: 'spam' });
   }
-  return { owner, stranger, id, workout: await fetchWorkout(owner, id) };
+  return { owner, nonOwner, id, workout: await fetchWorkout(owner, id) };
 }
 
 /** Returns the names of the lists in which `viewer` finds `workout`. */
@@ -58,127 +58,127 @@ async function findListings(viewer: Member, workout: Workout): Promise<string[]>
 
 describe.each(STATES)('any workout (%s)', (state) => {
   it("has the isPublic of the domain's rule", async () => {
-    const { owner, workout } = await createScene(state);
+    const { owner, workout } = await setUpWorkout(state);
 
     expect(workout.isPublic).toBe(isEffectivelyPublic(workout, await owner.fetchBody('GET /me')));
   });
 
-  it.each(['owner', 'stranger'] as const)('opens by link for the %s', async (role) => {
-    const scene = await createScene(state);
+  it.each(['owner', 'nonOwner'] as const)('opens by link for the %s', async (role) => {
+    const fixture = await setUpWorkout(state);
 
-    expect((await fetchWorkout(scene[role], scene.id)).items).toEqual(scene.workout.items);
+    expect((await fetchWorkout(fixture[role], fixture.id)).items).toEqual(fixture.workout.items);
   });
 
   it('is completed by its owner without a change to it', async () => {
-    const { owner, id, workout } = await createScene(state);
+    const { owner, id, workout } = await setUpWorkout(state);
     await owner.fetchBody('POST /sessions', buildSessionInput({ workoutId: id }));
 
     expect(await fetchWorkout(owner, id)).toEqual(workout);
   });
 
   it('gets no save row from its owner', async () => {
-    const { owner, id } = await createScene(state);
+    const { owner, id } = await setUpWorkout(state);
 
     expect(await owner.fetchBody(`PUT /saves/${id}`)).toEqual({ saveCount: 0 });
     expect(await owner.fetchAllItems('/saves')).toEqual([]);
   });
 
   it('is sent by its owner', async () => {
-    const { owner, stranger, id } = await createScene(state);
-    await owner.fetchBody(`POST /workouts/${id}/shares`, { username: stranger.username });
+    const { owner, nonOwner, id } = await setUpWorkout(state);
+    await owner.fetchBody(`POST /workouts/${id}/shares`, { username: nonOwner.username });
 
-    expect(await stranger.fetchAllItems('/shares')).toMatchObject([{ workout: { id } }]);
+    expect(await nonOwner.fetchAllItems('/shares')).toMatchObject([{ workout: { id } }]);
   });
 
   it('is edited by its owner alone', async () => {
-    const { owner, stranger, id, workout } = await createScene(state);
+    const { owner, nonOwner, id, workout } = await setUpWorkout(state);
     const edit = buildEdit(workout, { description: 'Edited' });
 
-    expect((await stranger.sendRequest(`PUT /workouts/${id}`, edit)).status).toBe(403);
+    expect((await nonOwner.sendRequest(`PUT /workouts/${id}`, edit)).status).toBe(403);
     expect(await fetchWorkout(owner, id)).toEqual(workout);
     expect((await owner.sendRequest(`PUT /workouts/${id}`, edit)).status).toBe(200);
   });
 
   it('is deleted by its owner alone', async () => {
-    const { owner, stranger, id, workout } = await createScene(state);
+    const { owner, nonOwner, id, workout } = await setUpWorkout(state);
 
-    expect((await stranger.sendRequest(`DELETE /workouts/${id}`)).status).toBe(403);
+    expect((await nonOwner.sendRequest(`DELETE /workouts/${id}`)).status).toBe(403);
     expect(await fetchWorkout(owner, id)).toEqual(workout);
     expect((await owner.sendRequest(`DELETE /workouts/${id}`)).status).toBe(204);
   });
 });
 
 describe('a public workout', () => {
-  it.each(['owner', 'stranger'] as const)('is in every list for the %s', async (role) => {
-    const scene = await createScene('public');
+  it.each(['owner', 'nonOwner'] as const)('is in every list for the %s', async (role) => {
+    const fixture = await setUpWorkout('public');
 
-    expect(await findListings(scene[role], scene.workout)).toEqual(ALL_LISTINGS);
+    expect(await findListings(fixture[role], fixture.workout)).toEqual(ALL_LISTINGS);
   });
 
-  it("counts a stranger's completion", async () => {
-    const { stranger, id } = await createScene('public');
-    await stranger.fetchBody('POST /sessions', buildSessionInput({ workoutId: id }));
+  it("counts a non-owner's completion", async () => {
+    const { nonOwner, id } = await setUpWorkout('public');
+    await nonOwner.fetchBody('POST /sessions', buildSessionInput({ workoutId: id }));
 
-    expect((await fetchWorkout(stranger, id)).completeCount).toBe(1);
+    expect((await fetchWorkout(nonOwner, id)).completeCount).toBe(1);
   });
 
-  it('is saved by a stranger', async () => {
-    const { stranger, id } = await createScene('public');
+  it('is saved by a non-owner', async () => {
+    const { nonOwner, id } = await setUpWorkout('public');
 
-    expect(await stranger.fetchBody(`PUT /saves/${id}`)).toEqual({ saveCount: 1 });
+    expect(await nonOwner.fetchBody(`PUT /saves/${id}`)).toEqual({ saveCount: 1 });
   });
 
-  it('is sent by a stranger', async () => {
-    const { owner, stranger, id } = await createScene('public');
-    await stranger.fetchBody(`POST /workouts/${id}/shares`, { username: owner.username });
+  it('is sent by a non-owner', async () => {
+    const { owner, nonOwner, id } = await setUpWorkout('public');
+    await nonOwner.fetchBody(`POST /workouts/${id}/shares`, { username: owner.username });
 
     expect(await owner.fetchAllItems('/shares')).toMatchObject([
-      { fromUsername: stranger.username },
+      { fromUsername: nonOwner.username },
     ]);
   });
 
   it('is in no list for a member who blocked its owner', async () => {
-    const { owner, stranger, workout } = await createScene('public');
-    await stranger.fetchBody(`PUT /blocks/${owner.username}`);
+    const { owner, nonOwner, workout } = await setUpWorkout('public');
+    await nonOwner.fetchBody(`PUT /blocks/${owner.username}`);
 
-    expect(await findListings(stranger, workout)).toEqual([]);
+    expect(await findListings(nonOwner, workout)).toEqual([]);
     expect(await findListings(trainer, workout)).toEqual(ALL_LISTINGS);
   });
 
   it('returns to every list when its owner is unblocked', async () => {
-    const { owner, stranger, workout } = await createScene('public');
-    await stranger.fetchBody(`PUT /blocks/${owner.username}`);
-    await stranger.fetchBody(`DELETE /blocks/${owner.username.toUpperCase()}`);
+    const { owner, nonOwner, workout } = await setUpWorkout('public');
+    await nonOwner.fetchBody(`PUT /blocks/${owner.username}`);
+    await nonOwner.fetchBody(`DELETE /blocks/${owner.username.toUpperCase()}`);
 
-    expect(await findListings(stranger, workout)).toEqual(ALL_LISTINGS);
+    expect(await findListings(nonOwner, workout)).toEqual(ALL_LISTINGS);
   });
 });
 
 describe.each(NON_PUBLIC_STATES)('a workout that is not public (%s)', (state) => {
   it('is in no list for anyone', async () => {
-    const { owner, stranger, workout } = await createScene(state);
+    const { owner, nonOwner, workout } = await setUpWorkout(state);
 
-    for (const viewer of [owner, stranger, trainer]) {
+    for (const viewer of [owner, nonOwner, trainer]) {
       expect(await findListings(viewer, workout)).toEqual([]);
     }
   });
 
   it('is completed by a holder of the link without a change to it', async () => {
-    const { owner, stranger, id, workout } = await createScene(state);
-    await stranger.fetchBody('POST /sessions', buildSessionInput({ workoutId: id }));
+    const { owner, nonOwner, id, workout } = await setUpWorkout(state);
+    await nonOwner.fetchBody('POST /sessions', buildSessionInput({ workoutId: id }));
 
     expect(await fetchWorkout(owner, id)).toEqual(workout);
   });
 
   it('cannot be saved by a holder of the link', async () => {
-    const { stranger, id } = await createScene(state);
+    const { nonOwner, id } = await setUpWorkout(state);
 
-    expect((await stranger.sendRequest(`PUT /saves/${id}`)).body.code).toBe('notPublic');
+    expect((await nonOwner.sendRequest(`PUT /saves/${id}`)).body.code).toBe('notPublic');
   });
 
   it('cannot be sent by a holder of the link', async () => {
-    const { stranger, id } = await createScene(state);
-    const reply = await stranger.sendRequest(`POST /workouts/${id}/shares`, {
+    const { nonOwner, id } = await setUpWorkout(state);
+    const reply = await nonOwner.sendRequest(`POST /workouts/${id}/shares`, {
       username: trainer.username,
     });
 
@@ -186,7 +186,7 @@ describe.each(NON_PUBLIC_STATES)('a workout that is not public (%s)', (state) =>
   });
 
   it('cannot be featured', async () => {
-    const { id } = await createScene(state);
+    const { id } = await setUpWorkout(state);
     const reply = await trainer.sendRequest(`PUT /workouts/${id}/featured`, { featured: true });
 
     expect(reply.body.code).toBe('notPublic');
@@ -195,9 +195,9 @@ describe.each(NON_PUBLIC_STATES)('a workout that is not public (%s)', (state) =>
 
 describe('a private profile', () => {
   it('shows its username and nothing else', async () => {
-    const { owner, stranger } = await createScene('private profile');
+    const { owner, nonOwner } = await setUpWorkout('private profile');
 
-    expect(await stranger.fetchBody(`GET /users/@${owner.username.toUpperCase()}`)).toEqual({
+    expect(await nonOwner.fetchBody(`GET /users/@${owner.username.toUpperCase()}`)).toEqual({
       username: owner.username,
       isPublic: false,
       isTrainer: false,
@@ -206,10 +206,10 @@ describe('a private profile', () => {
   });
 
   it('returns its workouts to every list when it turns public', async () => {
-    const { owner, stranger, workout } = await createScene('private profile');
+    const { owner, nonOwner, workout } = await setUpWorkout('private profile');
     await owner.fetchBody('PATCH /me', { isPublic: true });
 
-    expect(await findListings(stranger, workout)).toEqual(ALL_LISTINGS);
+    expect(await findListings(nonOwner, workout)).toEqual(ALL_LISTINGS);
   });
 
   it('hides workouts that were created while it was turning private', async () => {

@@ -33,11 +33,11 @@ const server = await startSharedServer(
   },
   { webRoot },
 );
-const visitor = createClient(server.url);
+const anonymousClient = createClient(server.url);
 const owner = await createMember(server);
 
 function fetchPath(urlPath: string, headers?: Record<string, string>) {
-  return visitor.sendRequest<string>(`GET ${urlPath}`, undefined, headers);
+  return anonymousClient.sendRequest<string>(`GET ${urlPath}`, undefined, headers);
 }
 
 describe('the page', () => {
@@ -131,14 +131,14 @@ describe('a link preview', () => {
 
 describe('settings for clients', () => {
   it('reach the app', async () => {
-    expect(await visitor.fetchBody('GET /server-info')).toEqual({
+    expect(await anonymousClient.fetchBody('GET /server-info')).toEqual({
       publicUrl: 'https://setfolk.example',
       supportContact: 'help@setfolk.example',
     });
   });
 
   it('reach iOS', async () => {
-    expect(await visitor.fetchBody('GET /.well-known/apple-app-site-association')).toEqual({
+    expect(await anonymousClient.fetchBody('GET /.well-known/apple-app-site-association')).toEqual({
       applinks: {
         details: [{ appIDs: ['ABCDE12345.com.example.setfolk'], components: [{ '/': '/w/*' }] }],
       },
@@ -146,7 +146,7 @@ describe('settings for clients', () => {
   });
 
   it('reach Android', async () => {
-    expect(await visitor.fetchBody('GET /.well-known/assetlinks.json')).toMatchObject([
+    expect(await anonymousClient.fetchBody('GET /.well-known/assetlinks.json')).toMatchObject([
       { target: { package_name: 'com.example.setfolk', sha256_cert_fingerprints: [FINGERPRINT] } },
     ]);
   });
@@ -156,7 +156,7 @@ describe('a web app on another origin', () => {
   const origin = 'http://localhost:8081';
 
   it('passes the preflight of an authorised PATCH', async () => {
-    const { headers } = await visitor.sendRequest('OPTIONS /me', undefined, {
+    const { headers } = await anonymousClient.sendRequest('OPTIONS /me', undefined, {
       origin,
       'access-control-request-method': 'PATCH',
       'access-control-request-headers': 'authorization',

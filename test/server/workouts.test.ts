@@ -188,7 +188,7 @@ describe('deleting a workout', () => {
     ).toBe(404);
   });
 
-  it('holds when it overtakes the create', async () => {
+  it('holds when it arrives before the create', async () => {
     const input = buildWorkoutInput();
     await owner.fetchBody(`DELETE /workouts/${input.id}`);
 

@@ -10,7 +10,7 @@ import {
 
 type EndpointName = keyof Endpoints;
 
-/** Decides the fate of one call. `sendRequest` delivers it to the server. */
+/** Determines the outcome of one call. `sendRequest` delivers it to the server. */
 export type Fault = (
   sendRequest: () => Promise<unknown>,
   endpoint: EndpointName,

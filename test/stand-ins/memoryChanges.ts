@@ -68,7 +68,7 @@ export function listChangedPartitions(
       partition,
     ]),
   );
-  for (const key of Object.keys(versions).filter((heldKey) => !partitionsByKey.has(heldKey))) {
+  for (const key of Object.keys(versions).filter((deviceKey) => !partitionsByKey.has(deviceKey))) {
     const [collection, bucket] = key.split('/');
     partitionsByKey.set(key, { collection, bucket, version: null, records: [] } as Partition);
   }

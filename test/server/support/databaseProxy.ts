@@ -3,7 +3,7 @@ import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
 import postgres from 'postgres';
 
-/** Forwards a loopback port to the database at `databaseUrl`, so that a test can cut it off. */
+/** Forwards a loopback port to the database at `databaseUrl`, so that a test can disconnect it. */
 export async function startDatabaseProxy(databaseUrl: string) {
   const { host, port, path, user, pass, database } = postgres(databaseUrl).options;
   const sockets = new Set<Socket>();

@@ -31,7 +31,7 @@ export function createUniqueName(): string {
   return `Name_${randomBytes(5).toString('hex')}`;
 }
 
-/** Inserts a signed-in member, which spares each test a password hash. */
+/** Inserts a signed-in member, so that no test computes a password hash. */
 export async function createMember(
   server: Pick<TestServer, 'url' | 'database'>,
   flags: Partial<Pick<User, 'isPublic' | 'isTrainer'>> = {},
