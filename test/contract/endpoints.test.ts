@@ -17,7 +17,8 @@ import {
   PUSH_UP_ID,
   registerMember,
 } from '../stand-ins/records';
-import { createJpegBlob, type RunningBackend, startRealBackend } from './realBackend';
+import { createJpegBlob } from '../support/images';
+import { type RunningBackend, startRealBackend } from './realBackend';
 
 const BACKENDS: [string, () => Promise<RunningBackend>][] = [
   ['in-memory stand-in', async () => ({ ...createMemoryServer(), close: async () => undefined })],

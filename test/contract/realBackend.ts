@@ -1,5 +1,3 @@
-import sharp from 'sharp';
-
 import { createHttpApi } from '@/api/createHttpApi';
 
 import { runAdminCommand } from '../../server/src/accounts/adminCommands';
@@ -21,11 +19,4 @@ export async function startRealBackend(): Promise<RunningBackend> {
       connectApi(senderToken).sendWorkout(workoutId, username),
     close,
   };
-}
-
-export async function createJpegBlob(): Promise<Blob> {
-  const bytes = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
-  return new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' });
 }

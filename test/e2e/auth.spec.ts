@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { expectNoAxeViolations, getButton, getInput, getText, goOffline } from './support/steps';
+import {
+  expectNoAxeViolations,
+  getButton,
+  getHeading,
+  getInput,
+  getText,
+  goOffline,
+} from './support/steps';
 
 async function submitSignUp(page: Page, username: string, email: string) {
   await page.goto('/sign-up');
@@ -17,14 +24,10 @@ async function fillSignIn(page: Page, email: string, password: string) {
   await getInput(page, 'Password').fill(password);
 }
 
-function getDiscoverHeading(page: Page) {
-  return page.getByRole('heading', { name: 'Discover' });
-}
-
 test('signing up leads to Home', async ({ page }) => {
   await submitSignUp(page, 'new_lifter', 'new@example.com');
 
-  await expect(getDiscoverHeading(page)).toBeVisible();
+  await expect(getHeading(page, 'Discover')).toBeVisible();
   await expect(page).toHaveURL('/');
 });
 
@@ -56,7 +59,7 @@ test('sign-in ignores the case and stray spaces of the address', async ({ page, 
 
   await page.keyboard.press('Enter');
 
-  await expect(getDiscoverHeading(page)).toBeVisible();
+  await expect(getHeading(page, 'Discover')).toBeVisible();
 });
 
 test("a wrong password shows the server's reason", async ({ page, backend }) => {
@@ -91,7 +94,7 @@ test('a member starts signed in without a network', async ({ page, member: _memb
 
   await page.reload();
 
-  await expect(getDiscoverHeading(page)).toBeVisible();
+  await expect(getHeading(page, 'Discover')).toBeVisible();
 });
 
 test.describe('with a request that hangs', () => {
@@ -108,7 +111,7 @@ test.describe('with a request that hangs', () => {
     await page.clock.fastForward(15_000);
     await getButton(page, 'Retry').click();
 
-    await expect(getDiscoverHeading(page)).toBeVisible();
+    await expect(getHeading(page, 'Discover')).toBeVisible();
   });
 });
 

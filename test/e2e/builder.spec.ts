@@ -3,11 +3,18 @@ import {
   expectRows,
   fillAllButDuration,
   getOpenWorkoutId,
-  getRadio,
   openEditor,
 } from './support/builderSteps';
 import { expect, test } from './support/fixtures';
-import { expectNoAxeViolations, getButton, getInput, getText, openTab } from './support/steps';
+import {
+  expectNoAxeViolations,
+  getButton,
+  getInput,
+  getRadio,
+  getText,
+  openTab,
+  pressDialogButton,
+} from './support/steps';
 
 test('Acceptance check 3: Missing tag', async ({ page, member: _member }) => {
   await page.goto('/builder');
@@ -119,7 +126,7 @@ test('deleting a workout asks first', async ({ page, member }) => {
   const { id } = await openEditor(page, member);
 
   await getButton(page, 'Delete workout').click();
-  await getButton(page.getByRole('dialog'), 'Delete').click();
+  await pressDialogButton(page, 'Delete');
 
   await expect(getText(page, 'Save or create a workout to see it here')).toBeVisible();
   await expect

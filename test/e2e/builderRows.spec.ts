@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { expectRows, getRowCards, openEditor } from './support/builderSteps';
 import { expect, test } from './support/fixtures';
-import { expectNoAxeViolations, getButton, getInput } from './support/steps';
+import { expectNoAxeViolations, getButton, getInput, pressDialogButton } from './support/steps';
 
 const BENCH_PRESS = { exerciseId: 'barbell-bench-press', sets: 5, reps: 5 };
 const PUSH_UP = { exerciseId: 'push-up', sets: 2, reps: 20 };
@@ -33,7 +33,7 @@ async function dragFinger(page: Page, target: Locator, deltaX: number, deltaY: n
 
 async function chooseRowOption(page: Page, exerciseName: string, option: string) {
   await getButton(page, `Options for ${exerciseName}`).click();
-  await getButton(page.getByRole('dialog'), option).click();
+  await pressDialogButton(page, option);
 }
 
 test('a dragged order holds after a save and a reload', async ({ page, member }) => {

@@ -4,7 +4,15 @@ import { buildSessionInput, fetchCollection } from '../stand-ins/records';
 import { type Backend, postWorkout } from './support/backend';
 import { getDay, getDaysWithDot, getSessionCards, getWeekSummaryRows } from './support/calendar';
 import { expect, test } from './support/fixtures';
-import { getButton, getText, goOffline, goOnline, openTab, signIn } from './support/steps';
+import {
+  getButton,
+  getText,
+  goOffline,
+  goOnline,
+  openTab,
+  pressDialogButton,
+  signIn,
+} from './support/steps';
 
 test.use({ timezoneId: 'America/Los_Angeles' });
 
@@ -57,7 +65,7 @@ test('deleting a session removes its dot and its record', async ({ page, backend
   const member = await openCalendar(page, backend, ['2026-06-16']);
   await getDaysWithDot(page).click();
   await getButton(page, 'Delete session: Push day').click();
-  await getButton(page.getByRole('dialog'), 'Delete').click();
+  await pressDialogButton(page, 'Delete');
 
   await expect(getText(page, 'No workouts on this day.')).toBeVisible();
   await expect(getDaysWithDot(page)).toHaveCount(0);

@@ -5,6 +5,8 @@ import { expect, test } from './support/fixtures';
 import {
   expectNoAxeViolations,
   getButton,
+  getHeading,
+  getRadio,
   getText,
   goOffline,
   goOnline,
@@ -15,16 +17,8 @@ import {
 const FAILURE_MESSAGE = "Couldn't build a workout, try fewer limits";
 const BUILT_NAME = 'Dumbbell Chest Builder';
 
-function chooseOption(page: Page, name: string) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
-
 function toggleChip(page: Page, name: string) {
   return page.getByRole('checkbox', { name }).click();
-}
-
-function getHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name, exact: true });
 }
 
 async function openGenerator(page: Page, backend: Backend) {
@@ -36,9 +30,9 @@ async function openGenerator(page: Page, backend: Backend) {
 /** Generates for muscle, 45 min, dumbbells and chest. */
 async function generateChestWorkout(page: Page) {
   await toggleChip(page, 'Chest');
-  await chooseOption(page, 'Dumbbells');
-  await chooseOption(page, '45 min');
-  await chooseOption(page, 'Muscle');
+  await getRadio(page, 'Dumbbells').click();
+  await getRadio(page, '45 min').click();
+  await getRadio(page, 'Muscle').click();
   await getButton(page, 'Generate').click();
   await expect(getButton(page, 'Regenerate')).toBeVisible({ timeout: 10_000 });
 }
@@ -97,7 +91,7 @@ test('Acceptance check 4: Generator speed', async ({ page, backend }) => {
 test('Acceptance check 5: Generator fallback', async ({ page, backend }) => {
   await openGenerator(page, backend);
   await toggleChip(page, 'Calves');
-  await chooseOption(page, 'Home');
+  await getRadio(page, 'Home').click();
 
   await getButton(page, 'Generate').click();
 
@@ -120,7 +114,7 @@ test('a change offered with the error gives a workout in one tap', async ({ page
 test('exercises above the chosen level are marked as harder', async ({ page, backend }) => {
   await openGenerator(page, backend);
   await toggleChip(page, 'Chest');
-  await chooseOption(page, 'Beginner');
+  await getRadio(page, 'Beginner').click();
 
   await getButton(page, 'Generate').click();
 
@@ -129,11 +123,11 @@ test('exercises above the chosen level are marked as harder', async ({ page, bac
 
 test('the choices survive a reload', async ({ page, backend }) => {
   await openGenerator(page, backend);
-  await chooseOption(page, 'Pull');
-  await chooseOption(page, 'Custom');
+  await getRadio(page, 'Pull').click();
+  await getRadio(page, 'Custom').click();
   await toggleChip(page, 'Dumbbells');
   await toggleChip(page, 'Bench');
-  await chooseOption(page, 'Strength');
+  await getRadio(page, 'Strength').click();
 
   await page.reload();
 

@@ -1,14 +1,11 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { createJpegBlob, drawImage } from '../support/images';
 import type { Member } from './support/backend';
-import { fillAllButDuration, getOpenWorkoutId, getRadio, openEditor } from './support/builderSteps';
+import { fillAllButDuration, getOpenWorkoutId, openEditor } from './support/builderSteps';
 import { expect, test } from './support/fixtures';
-import { getButton, getText, goOffline, goOnline, signIn } from './support/steps';
-
-function createImage(width: number, height: number, background = 'teal') {
-  return sharp({ create: { width, height, channels: 4, background } });
-}
+import { getButton, getRadio, getText, goOffline, goOnline, signIn } from './support/steps';
 
 async function choosePhoto(page: Page, buffer: Buffer, format: string) {
   const fileChooser = page.waitForEvent('filechooser');
@@ -55,10 +52,10 @@ test('a rotated 12 MB original is stored upright at 1600 px with no location', a
 
 test('a WebP replaces a PNG, and is stored as JPEG', async ({ page, member }) => {
   const { id } = await openEditor(page, member);
-  await choosePhoto(page, await createImage(2000, 500).png().toBuffer(), 'png');
+  await choosePhoto(page, await drawImage({ width: 2000, height: 500 }).png().toBuffer(), 'png');
   await expectCoverWidth(page, 1600);
 
-  await choosePhoto(page, await createImage(640, 480).webp().toBuffer(), 'webp');
+  await choosePhoto(page, await drawImage({ width: 640, height: 480 }).webp().toBuffer(), 'webp');
   await expectCoverWidth(page, 640);
   await getButton(page, 'Save').click();
 
@@ -69,7 +66,11 @@ test('a WebP replaces a PNG, and is stored as JPEG', async ({ page, member }) =>
 test('a transparent PNG is stored on white', async ({ page, member }) => {
   const { id } = await openEditor(page, member);
 
-  await choosePhoto(page, await createImage(300, 200, 'transparent').png().toBuffer(), 'png');
+  await choosePhoto(
+    page,
+    await drawImage({ width: 300, height: 200, background: 'transparent' }).png().toBuffer(),
+    'png',
+  );
   await expectCoverWidth(page, 300);
   await getButton(page, 'Save').click();
 
@@ -82,7 +83,7 @@ test('a file that is no image is refused, and the photo stays', async ({
   member: _member,
 }) => {
   await page.goto('/builder');
-  await choosePhoto(page, await createImage(300, 200).png().toBuffer(), 'png');
+  await choosePhoto(page, await drawImage({ width: 300, height: 200 }).png().toBuffer(), 'png');
   await expectCoverWidth(page, 300);
 
   await choosePhoto(page, Buffer.from('Monday: squats'), 'jpeg');
@@ -93,8 +94,7 @@ test('a file that is no image is refused, and the photo stays', async ({
 
 test('removing the photo removes it from the server', async ({ page, member }) => {
   const { id } = await openEditor(page, member);
-  const jpeg = new Uint8Array(await createImage(300, 200).jpeg().toBuffer());
-  await member.api.uploadPhoto(id, new Blob([jpeg], { type: 'image/jpeg' }));
+  await member.api.uploadPhoto(id, await createJpegBlob());
   await page.reload();
 
   await getButton(page, 'Remove photo').click();
@@ -110,7 +110,7 @@ test('a workout and photo made offline reach a second device after a restart', a
 }) => {
   await goOffline(page);
   await page.goto('/builder');
-  await choosePhoto(page, await createImage(800, 600).jpeg().toBuffer(), 'jpeg');
+  await choosePhoto(page, await drawImage({ width: 800, height: 600 }).jpeg().toBuffer(), 'jpeg');
   await expectCoverWidth(page, 800);
   await fillAllButDuration(page, 'Basement Session');
   await getRadio(page, '15 min').click();

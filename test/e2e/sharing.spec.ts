@@ -3,13 +3,14 @@ import { expect, test } from './support/fixtures';
 import {
   expectNoAxeViolations,
   getButton,
+  getHeading,
   getInput,
   getText,
   goOffline,
   goOnline,
   signIn,
 } from './support/steps';
-import { createPublicWorkout, getHeading } from './support/workoutSteps';
+import { createPublicWorkout } from './support/workoutSteps';
 
 test('Acceptance check 8: Share link', async ({ page, context, backend, openSecondDevice }) => {
   const { author, workout } = await createPublicWorkout(backend);

@@ -14,6 +14,7 @@ import {
   goOffline,
   goOnline,
   openTab,
+  pressDialogButton,
   signIn,
 } from './support/steps';
 
@@ -37,10 +38,6 @@ async function tickSets(page: Page, setCount: number) {
 
 function getSetCheckbox(page: Page, setNumber: number) {
   return page.getByRole('checkbox', { name: `Set ${setNumber}`, exact: true });
-}
-
-function answerDialog(page: Page, label: string) {
-  return getButton(page.getByRole('dialog'), label).click();
 }
 
 test('Acceptance check 9: Calendar entry', async ({ page, backend }) => {
@@ -124,7 +121,7 @@ test('starting another workout asks before it discards ticked sets', async ({ pa
   const otherWorkout = await postWorkout(member, { name: 'Core', items: [PLANK] });
   await page.goto(`/w/${otherWorkout.id}`);
   await getButton(page, 'Start').click();
-  await answerDialog(page, 'Discard and start');
+  await pressDialogButton(page, 'Discard and start');
 
   await expect(getText(page, '0 of 1 set')).toBeVisible();
 });
@@ -181,7 +178,7 @@ test('Finish with sets left asks first, and counts the ticked sets', async ({ pa
   await tickSets(page, 1);
   await getButton(page, 'Finish').click();
   await expect(page.getByRole('dialog')).toContainText('Finish with 3 sets left?');
-  await answerDialog(page, 'Finish');
+  await pressDialogButton(page, 'Finish');
 
   await expect(getSessionCards(page).getByRole('listitem')).toHaveText([/1 × 8$/]);
   await expect(getText(page, '1 set in 1 session')).toBeVisible();
@@ -211,7 +208,7 @@ test('Abandon discards the session', async ({ page, backend }) => {
   const { member } = await startWorkout(page, backend);
   await tickSets(page, 1);
   await getButton(page, 'Abandon').click();
-  await answerDialog(page, 'Abandon');
+  await pressDialogButton(page, 'Abandon');
   await getButton(page, 'Start').click();
 
   await expect(getText(page, '0 of 4 sets')).toBeVisible();

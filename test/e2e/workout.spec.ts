@@ -5,13 +5,15 @@ import { expect, test } from './support/fixtures';
 import {
   expectNoAxeViolations,
   getButton,
+  getHeading,
   getInput,
   getText,
   goOffline,
   openTab,
+  pressDialogButton,
   signIn,
 } from './support/steps';
-import { createPublicWorkout, getHeading, getTiles } from './support/workoutSteps';
+import { createPublicWorkout, getTiles } from './support/workoutSteps';
 
 test('a workout opens from its tile without a network', async ({ page, backend }) => {
   await createPublicWorkout(backend);
@@ -77,7 +79,7 @@ test('blocking an author removes their workouts from Discover', async ({ page, b
   await getTiles(page, 'Push Day').click();
 
   await getButton(page, 'Block @author').click();
-  await getButton(page.getByRole('dialog'), 'Block').click();
+  await pressDialogButton(page, 'Block');
 
   await expect(getButton(page, 'Unblock @author')).toBeVisible();
   await getButton(page, 'Go back').click();

@@ -2,8 +2,9 @@ import range from 'lodash/range';
 import { afterAll, afterEach, beforeAll, describe, it, vi } from 'vitest';
 
 import { loadCatalogue } from '../../server/catalogue/loadCatalogue';
-import { createJpegBlob, type RunningBackend, startRealBackend } from '../contract/realBackend';
+import { type RunningBackend, startRealBackend } from '../contract/realBackend';
 import { createMemoryServer } from '../stand-ins/createMemoryServer';
+import { createJpegBlob } from '../support/images';
 import { MODEL_EXERCISE_IDS, runSchedule } from './runSchedule';
 
 const SCHEDULE_COUNT = Number(process.env.MODEL_SCHEDULE_COUNT ?? 200);

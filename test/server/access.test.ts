@@ -2,14 +2,14 @@ import { describe, expect, it } from 'vitest';
 
 import { buildApp } from '../../server/src/app';
 import { parseSettings } from '../../server/src/settings';
+import { buildSessionInput } from '../stand-ins/records';
+import { drawImage } from '../support/images';
 import { buildPhotoForm, type Client, createClient } from './support/client';
 import {
   buildEdit,
-  buildSessionInput,
   buildWorkoutInput,
   createMember,
   createUniqueName,
-  drawImage,
   PASSWORD,
   postPhoto,
   postWorkout,

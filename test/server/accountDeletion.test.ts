@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, it } from 'vitest';
 
+import { buildSessionInput } from '../stand-ins/records';
 import {
-  buildSessionInput,
   createMember,
   fetchWorkout,
   type Member,
@@ -53,9 +53,9 @@ async function setUpInteractingMembers() {
   await interactWithWorkout(friend, membersWorkout.id, member);
   await member.fetchBody('PUT /stars/push-up');
   await member.fetchBody(`DELETE /sessions/${randomUUID()}`);
-  const rival = await createMember(server);
-  await member.fetchBody(`PUT /blocks/${rival.username}`);
-  await rival.fetchBody(`PUT /blocks/${member.username}`);
+  const blockedMember = await createMember(server);
+  await member.fetchBody(`PUT /blocks/${blockedMember.username}`);
+  await blockedMember.fetchBody(`PUT /blocks/${member.username}`);
   return { member, friend, membersWorkout, friendsWorkout };
 }
 

@@ -3,10 +3,10 @@ import { describe, expect, it } from 'vitest';
 import type { ReportedWorkout } from '@/domain/responses';
 import type { Workout } from '@/domain/workouts/workout';
 
+import { drawImage } from '../support/images';
 import {
   buildEdit,
   createMember,
-  drawImage,
   fetchWorkout,
   fetchWorkoutIds,
   type Member,

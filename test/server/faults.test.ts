@@ -4,11 +4,11 @@ import type { Credentials } from '@/domain/responses';
 import type { CompletedSession } from '@/domain/sessions/completedSession';
 
 import { startServer } from '../../server/src/startServer';
+import { buildSessionInput } from '../stand-ins/records';
 import { TEST_SETTINGS } from '../support/server';
 import { type Client, createClient } from './support/client';
 import { startDatabaseProxy } from './support/databaseProxy';
 import {
-  buildSessionInput,
   createMember,
   fetchWorkout,
   PASSWORD,

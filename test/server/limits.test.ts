@@ -4,13 +4,13 @@ import { SERVER_LIMITS } from '../../server/src/limits';
 import { processPhoto } from '../../server/src/photos/processPhoto';
 import type { Environment } from '../../server/src/settings';
 import { startServer } from '../../server/src/startServer';
+import { drawImage } from '../support/images';
 import { TEST_SETTINGS } from '../support/server';
 import { copyWorkout, saveAllWorkouts } from './support/bulkRows';
 import { createClient } from './support/client';
 import {
   buildWorkoutInput,
   createMember,
-  drawImage,
   postPhoto,
   postWorkout,
   runConcurrently,

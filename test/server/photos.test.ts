@@ -3,10 +3,10 @@ import { describe, expect, it } from 'vitest';
 
 import { getThumbnailPath, PHOTO_LIMITS } from '@/domain/workouts/photo';
 
+import { drawImage } from '../support/images';
 import { buildPhotoForm, createClient } from './support/client';
 import {
   createMember,
-  drawImage,
   fetchWorkout,
   postPhoto,
   postWorkout,

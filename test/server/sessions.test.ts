@@ -2,8 +2,8 @@ import { expect, it } from 'vitest';
 
 import type { CompletedSession } from '@/domain/sessions/completedSession';
 
+import { buildSessionInput } from '../stand-ins/records';
 import {
-  buildSessionInput,
   createMember,
   fetchWorkout,
   postWorkout,

@@ -4,10 +4,10 @@ import { type Changes, getPartitionKey, getWorkoutBucket } from '@/domain/sync/p
 import type { Workout } from '@/domain/workouts/workout';
 
 import { setTrainerFlag } from '../../server/src/accounts/queries';
+import { buildSessionInput } from '../stand-ins/records';
 import { copySession, copyWorkout, saveAllWorkouts } from './support/bulkRows';
 import {
   buildEdit,
-  buildSessionInput,
   createMember,
   fetchWorkout,
   type Member,

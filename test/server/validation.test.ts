@@ -5,9 +5,9 @@ import { describe, expect, it } from 'vitest';
 
 import { HTTP_STATUS_BY_ERROR_CODE } from '@/domain/errors';
 
+import { buildSessionInput } from '../stand-ins/records';
 import {
   buildEdit,
-  buildSessionInput,
   buildWorkoutInput,
   createMember,
   PASSWORD,
@@ -72,10 +72,10 @@ describe('a 400 names the field', () => {
       'sets.0.exerciseId',
     ],
   ])('for %j in a session', async (overrides, field) => {
-    const { status, body } = await trainer.sendRequest(
-      'POST /sessions',
-      buildSessionInput(overrides),
-    );
+    const { status, body } = await trainer.sendRequest('POST /sessions', {
+      ...buildSessionInput(),
+      ...overrides,
+    });
 
     expect([status, Object.keys(body.fields ?? {})]).toEqual([400, [field]]);
   });

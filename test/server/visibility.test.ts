@@ -5,9 +5,9 @@ import type { Changes } from '@/domain/sync/partition';
 import { isEffectivelyPublic } from '@/domain/workouts/permissions';
 import type { Workout } from '@/domain/workouts/workout';
 
+import { buildSessionInput } from '../stand-ins/records';
 import {
   buildEdit,
-  buildSessionInput,
   createMember,
   fetchWorkout,
   type Member,

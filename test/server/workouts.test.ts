@@ -4,9 +4,9 @@ import { describe, expect, it } from 'vitest';
 
 import type { Workout } from '@/domain/workouts/workout';
 
+import { buildSessionInput } from '../stand-ins/records';
 import {
   buildEdit,
-  buildSessionInput,
   buildWorkoutInput,
   createMember,
   fetchWorkout,

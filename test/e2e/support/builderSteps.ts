@@ -3,11 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { Workout, WorkoutContent } from '@/domain/workouts/workout';
 
 import { type Member, postWorkout } from './backend';
-import { getButton, getInput } from './steps';
-
-export function getRadio(page: Page, name: string): Locator {
-  return page.getByRole('radio', { name, exact: true });
-}
+import { getButton, getInput, getRadio } from './steps';
 
 export function getRowCards(page: Page): Locator {
   return page.getByRole('group', { name: /^Exercise \d+:/ });

@@ -16,6 +16,19 @@ export function getInput(scope: Page | Locator, label: string): Locator {
   return scope.getByLabel(label, { exact: true }).filter({ visible: true });
 }
 
+export function getHeading(page: Page, name: string): Locator {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+export function getRadio(page: Page, name: string): Locator {
+  return page.getByRole('radio', { name, exact: true });
+}
+
+/** Presses a button of the open dialog or sheet. */
+export function pressDialogButton(page: Page, name: string): Promise<void> {
+  return getButton(page.getByRole('dialog'), name).click();
+}
+
 export function getTab(page: Page, name: TabName): Locator {
   return page.getByRole('navigation').getByRole('tab', { name });
 }

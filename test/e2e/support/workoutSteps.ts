@@ -16,7 +16,3 @@ export function getTiles(page: Page, name?: string): Locator {
 export function getFeaturedStrip(page: Page): Locator {
   return page.getByRole('region', { name: 'Featured' });
 }
-
-export function getHeading(page: Page, name: string): Locator {
-  return page.getByRole('heading', { name, exact: true });
-}

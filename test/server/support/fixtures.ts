@@ -1,10 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import sharp from 'sharp';
 import { afterAll } from 'vitest';
 
 import type { User } from '@/domain/accounts/account';
-import type { SessionCreate } from '@/domain/sessions/completedSession';
 import type { Workout, WorkoutCreate } from '@/domain/workouts/workout';
 
 import { userFields } from '../../../server/src/accounts/userFields';
@@ -12,6 +10,8 @@ import { hashPassword } from '../../../server/src/auth/passwords';
 import { issueToken } from '../../../server/src/auth/tokens';
 import { getOnlyRow } from '../../../server/src/db/database';
 import { users } from '../../../server/src/db/schema';
+import { buildContent } from '../../stand-ins/records';
+import { drawImage } from '../../support/images';
 import { startTestServer, type TestServer } from '../../support/server';
 import { buildPhotoForm, type Client, createClient } from './client';
 
@@ -51,33 +51,12 @@ export async function createMember(
 }
 
 export function buildWorkoutInput(overrides: Partial<WorkoutCreate> = {}): WorkoutCreate {
-  return {
-    id: randomUUID(),
+  const content = buildContent({
     name: createUniqueName(),
-    description: '',
-    items: [{ exerciseId: 'push-up', sets: 3, reps: 10 }],
     difficulty: 'beginner',
-    goal: 'muscle',
-    muscleGroups: ['chest'],
-    durationMin: 30,
-    equipment: ['none'],
     visibility: 'public',
-    ...overrides,
-  };
-}
-
-export function buildSessionInput(overrides: Partial<SessionCreate> = {}): SessionCreate {
-  return {
-    id: randomUUID(),
-    workoutId: randomUUID(),
-    workoutName: 'Push day',
-    date: '2026-06-12',
-    startedAt: Date.UTC(2026, 5, 12, 10),
-    finishedAt: Date.UTC(2026, 5, 12, 11),
-    sets: [{ exerciseId: 'push-up', setIndex: 0, reps: 10, done: true }],
-    muscleGroups: ['chest'],
-    ...overrides,
-  };
+  });
+  return { id: randomUUID(), ...content, ...overrides };
 }
 
 export function postWorkout(owner: Client, overrides?: Partial<WorkoutCreate>): Promise<Workout> {
@@ -96,10 +75,6 @@ export function buildEdit(workout: Workout, changes: Partial<Workout> = {}) {
 
 export async function fetchWorkoutIds(viewer: Client, path: string): Promise<string[]> {
   return (await viewer.fetchAllItems<Workout>(path)).map((workout) => workout.id);
-}
-
-export function drawImage({ width = 64, height = 48, background = 'teal' } = {}) {
-  return sharp({ create: { width, height, channels: 3, background } });
 }
 
 /** Uploads `jpeg`, or a small plain photo, and returns its path. */
