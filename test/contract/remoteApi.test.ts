@@ -1,8 +1,9 @@
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 
 import { changeOwnPassword, selectAuthStatus, signOut } from '@/state/auth';
 import { flattenPages, REMOTE_TAGS, remoteApi } from '@/state/remoteApi';
 import { selectBlockedMembers } from '@/state/shares';
+import { refreshAccount } from '@/state/sync';
 import { selectFeaturedWorkouts } from '@/state/workouts';
 
 import { fetchCollection, registerMember } from '../stand-ins/records';
@@ -150,4 +151,18 @@ it('stays signed in through a wrong and a right password change', async () => {
   ).toMatchObject({ ok: false });
   await device.runThunk(changeOwnPassword({ currentPassword: member.login.password, newPassword }));
   expect(device.select(selectAuthStatus)).toBe('signedIn');
+});
+
+it('fetches Discover once at start, although stored workouts are loaded', async () => {
+  const { device, member } = await setUpViewer();
+  await member.addWorkout();
+  await device.runThunk(refreshAccount());
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
+  onTestFinished(() => void vi.useRealTimers());
+
+  await device.restartApp();
+  await device.store.dispatch(endpoints.discover.initiate({}));
+  await vi.advanceTimersByTimeAsync(1000);
+
+  expect(device.network.calls.filter((name) => name === 'listDiscover')).toHaveLength(1);
 });

@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { Paths } from 'expo-file-system';
 import { AppState, Platform } from 'react-native';
 
@@ -22,7 +22,7 @@ jest.mock('expo-secure-store', () => {
 });
 
 // As in Expo Go, Firebase has no native module here, so importing it would throw.
-const { tokenVault } = createDeviceServices({
+const { connectivity, tokenVault } = createDeviceServices({
   apiUrl: 'https://setfolk.test',
   crashReporter: consoleCrashReporter,
 });
@@ -42,4 +42,16 @@ test('a token that the keychain kept through a reinstall is not used', async () 
 test('returning to the foreground reads the network state again, on iOS only', () => {
   jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active'));
   expect(NetInfo.refresh).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+});
+
+test('a network event is reported only when the connection or its type changes', () => {
+  const listener = jest.fn();
+  connectivity.subscribeToNetwork(listener);
+  const emitState = jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0];
+
+  for (const type of ['wifi', 'wifi', 'cellular', 'none', 'none']) {
+    emitState?.({ type, isConnected: type !== 'none' } as NetInfoState);
+  }
+
+  expect(listener.mock.calls).toEqual([[true], [true], [false]]);
 });
