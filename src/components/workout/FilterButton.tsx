@@ -1,5 +1,5 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { memo, useState } from 'react';
+import { type Dispatch, memo, type SetStateAction, useState } from 'react';
 
 import { countFilterValues, EMPTY_TAG_FILTERS, type TagFilters } from '@/domain/filters';
 
@@ -19,9 +19,32 @@ const FILTER_LABELS: Record<keyof TagFilters, string> = {
   difficulty: 'Difficulty',
 };
 
+type TagFilterFieldProps = {
+  tagKey: keyof TagFilters;
+  values: readonly (string | number)[];
+  onChange: Dispatch<SetStateAction<TagFilters>>;
+};
+
+const TagFilterField = memo(function TagFilterField({
+  tagKey,
+  values,
+  onChange,
+}: TagFilterFieldProps) {
+  return (
+    <Field label={FILTER_LABELS[tagKey]}>
+      <ChipGroup
+        label={FILTER_LABELS[tagKey]}
+        options={TAG_OPTIONS[tagKey]}
+        values={values}
+        onChange={(nextValues) => onChange((filters) => ({ ...filters, [tagKey]: nextValues }))}
+      />
+    </Field>
+  );
+});
+
 type FilterButtonProps = {
   filters: TagFilters;
-  onChange: (filters: TagFilters) => void;
+  onChange: Dispatch<SetStateAction<TagFilters>>;
   /** The tags that the sheet offers; all five by default. */
   tagKeys?: readonly (keyof TagFilters)[];
 };
@@ -59,14 +82,12 @@ export const FilterButton = memo(function FilterButton({
         }
       >
         {tagKeys.map((tagKey) => (
-          <Field key={tagKey} label={FILTER_LABELS[tagKey]}>
-            <ChipGroup<string | number>
-              label={FILTER_LABELS[tagKey]}
-              options={TAG_OPTIONS[tagKey]}
-              values={filters[tagKey]}
-              onChange={(values) => onChange({ ...filters, [tagKey]: values })}
-            />
-          </Field>
+          <TagFilterField
+            key={tagKey}
+            tagKey={tagKey}
+            values={filters[tagKey]}
+            onChange={onChange}
+          />
         ))}
       </Sheet>
     </>

@@ -61,7 +61,7 @@ export const FeaturedStrip = memo(function FeaturedStrip({ workouts }: { workout
         )}
         getItemLayout={(_, index) => ({ index, length: interval, offset: interval * index })}
         initialNumToRender={2}
-        windowSize={5}
+        windowSize={3}
         snapToInterval={interval}
         decelerationRate="fast"
         keyboardShouldPersistTaps="handled"
