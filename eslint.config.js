@@ -15,11 +15,54 @@ const LAYERS = [
   'domain',
 ].map((layer) => `./src/${layer}`);
 
+// Each feature's public modules. A feature may import those of the features after it.
+const PUBLIC_MODULES_BY_FEATURE = {
+  shell: [],
+  generator: [],
+  discover: [],
+  library: [],
+  profile: [],
+  legal: [],
+  workout: [
+    'AuthorLink.tsx',
+    'FeaturedCard.tsx',
+    'WorkoutGrid.tsx',
+    'WorkoutHeader.tsx',
+    'WorkoutItemRow.tsx',
+    'useSaveToggle.ts',
+  ],
+  builder: ['useOpenBuilder.ts'],
+  training: ['ResumeSessionBar.tsx', 'useStartWorkout.ts'],
+  curator: ['ReasonSheet.tsx', 'useFeatureToggle.ts'],
+  sharing: ['ShareButton.tsx', 'UsernameForm.tsx'],
+  account: ['useBlockToggle.ts'],
+  calendar: ['useLastTrainedCaptions.ts'],
+  exercises: [
+    'CatalogueDownload.tsx',
+    'CatalogueRow.tsx',
+    'ExerciseInstructions.tsx',
+    'StarButton.tsx',
+    'useExerciseSearch.ts',
+  ],
+  auth: ['SignInGate.tsx'],
+  sync: ['SyncAlerts.tsx', 'SyncStatusMark.tsx'],
+};
+const FEATURES = Object.keys(PUBLIC_MODULES_BY_FEATURE).map((name) => `./src/features/${name}`);
+
+function forbidUpwardImports(paths, message) {
+  return paths
+    .slice(1)
+    .map((target, index) => ({ target, from: paths.slice(0, index + 1), message }));
+}
+
 const importZones = [
-  ...LAYERS.slice(1).map((layer, index) => ({
-    target: layer,
-    from: LAYERS.slice(0, index + 1),
-    message: 'Imports run down the layers of src/, never up.',
+  ...forbidUpwardImports(LAYERS, 'Imports run down the layers of src/, never up.'),
+  ...forbidUpwardImports(FEATURES, 'Imports run down PUBLIC_MODULES_BY_FEATURE, never up.'),
+  ...Object.values(PUBLIC_MODULES_BY_FEATURE).map((publicModules, index) => ({
+    target: FEATURES.toSpliced(index, 1),
+    from: FEATURES[index],
+    except: publicModules,
+    message: 'This module is not listed in PUBLIC_MODULES_BY_FEATURE.',
   })),
   { target: './src', from: './server', message: 'The app reaches the server only over HTTP.' },
   {

@@ -7,9 +7,10 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
-import { useBlockToggle } from '@/features/profile/useBlockToggle';
 import { useAppSelector } from '@/state/hooks';
 import { selectBlockedMembers } from '@/state/shares';
+
+import { useBlockToggle } from './useBlockToggle';
 
 const EXPLANATION = "You don't see a blocked member's workouts, and they can't send you any.";
 

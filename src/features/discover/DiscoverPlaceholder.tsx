@@ -8,10 +8,10 @@ import { FailureMessage } from '@/components/ui/FailureMessage';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useOpenBuilder } from '@/features/builder/useOpenBuilder';
+import { FEATURED_CARD_HEIGHT } from '@/features/workout/FeaturedCard';
 import { WorkoutGridSkeleton } from '@/features/workout/WorkoutGrid';
 import { RADIUS, SPACE } from '@/theme/tokens';
 
-import { FEATURED_CARD_HEIGHT } from './FeaturedCard';
 import type { useDiscoverList } from './useDiscoverList';
 
 type DiscoverPlaceholderProps = {

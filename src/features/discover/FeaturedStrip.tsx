@@ -6,9 +6,8 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
 import type { Workout } from '@/domain/workouts/workout';
+import { FeaturedCard } from '@/features/workout/FeaturedCard';
 import { SPACE } from '@/theme/tokens';
-
-import { FeaturedCard } from './FeaturedCard';
 
 const MAX_CARD_WIDTH = 320;
 const CARD_GAP = SPACE.md;

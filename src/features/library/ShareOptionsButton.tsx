@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useRunAction } from '@/components/ui/useRunAction';
 import type { ReceivedShare } from '@/domain/library/records';
-import { useBlockToggle } from '@/features/profile/useBlockToggle';
+import { useBlockToggle } from '@/features/account/useBlockToggle';
 import { dismissShare } from '@/state/shares';
 
 export function ShareOptionsButton({

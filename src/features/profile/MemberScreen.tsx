@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { type PagedList, usePagedList } from '@/components/ui/usePagedList';
+import { useBlockToggle } from '@/features/account/useBlockToggle';
 import { WorkoutGrid, WorkoutGridSkeleton } from '@/features/workout/WorkoutGrid';
 import { selectUser } from '@/state/auth';
 import { useAppSelector } from '@/state/hooks';
@@ -20,7 +21,6 @@ import { flattenPages, type ProfilePage, useProfileInfiniteQuery } from '@/state
 import { SPACE } from '@/theme/tokens';
 
 import { MemberHeading } from './MemberHeading';
-import { useBlockToggle } from './useBlockToggle';
 
 /** A profile as other members see it. */
 export function MemberScreen() {

@@ -13,6 +13,7 @@ import { StateMessage } from '@/components/ui/StateMessage';
 import { useAccountRefresh } from '@/components/ui/useAccountRefresh';
 import type { User } from '@/domain/accounts/account';
 import { useOpenBuilder } from '@/features/builder/useOpenBuilder';
+import { UsernameForm } from '@/features/sharing/UsernameForm';
 import { WorkoutGrid, WorkoutGridSkeleton } from '@/features/workout/WorkoutGrid';
 import { selectUser } from '@/state/auth';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
@@ -23,7 +24,6 @@ import { SPACE } from '@/theme/tokens';
 
 import { MemberHeading } from './MemberHeading';
 import { PrivacySwitch } from './PrivacySwitch';
-import { UsernameForm } from './UsernameForm';
 
 export function OwnProfileScreen() {
   const user = useAppSelector(selectUser);

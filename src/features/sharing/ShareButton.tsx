@@ -9,12 +9,12 @@ import { useToast } from '@/components/ui/ToastProvider';
 import type { User } from '@/domain/accounts/account';
 import { getWorkoutPermissions } from '@/domain/workouts/permissions';
 import type { Workout } from '@/domain/workouts/workout';
-import { UsernameForm } from '@/features/profile/UsernameForm';
 import { useAppSelector } from '@/state/hooks';
 import { toOutcome, useSendWorkoutMutation } from '@/state/remoteApi';
 import { selectIsWorkoutSynced } from '@/state/workouts';
 
 import { LinkActions } from './LinkActions';
+import { UsernameForm } from './UsernameForm';
 
 /** Opens the share sheet: the link, and sending to a username. */
 export function ShareButton({ workout, viewer }: { workout: Workout; viewer: User }) {

@@ -10,10 +10,10 @@ import type { User } from '@/domain/accounts/account';
 import { pickWorkoutContent } from '@/domain/workouts/content';
 import { getWorkoutPermissions } from '@/domain/workouts/permissions';
 import type { Workout } from '@/domain/workouts/workout';
+import { useBlockToggle } from '@/features/account/useBlockToggle';
 import { useOpenBuilder } from '@/features/builder/useOpenBuilder';
 import { ReasonSheet } from '@/features/curator/ReasonSheet';
 import { useFeatureToggle } from '@/features/curator/useFeatureToggle';
-import { useBlockToggle } from '@/features/profile/useBlockToggle';
 import { useReportWorkoutMutation } from '@/state/remoteApi';
 
 export function WorkoutActionRows({ workout, viewer }: { workout: Workout; viewer: User }) {

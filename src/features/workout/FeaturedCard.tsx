@@ -8,11 +8,12 @@ import { useOpenWorkout } from '@/components/workout/useOpenWorkout';
 import { WorkoutCover } from '@/components/workout/WorkoutCover';
 import { WorkoutStatusBadge } from '@/components/workout/WorkoutStatusBadge';
 import type { Workout } from '@/domain/workouts/workout';
-import { TileAuthor } from '@/features/workout/TileAuthor';
-import { TileSaveButton } from '@/features/workout/TileSaveButton';
-import { TileTags } from '@/features/workout/TileTags';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
+
+import { TileAuthor } from './TileAuthor';
+import { TileSaveButton } from './TileSaveButton';
+import { TileTags } from './TileTags';
 
 export const FEATURED_CARD_HEIGHT = 236;
 const FIGURE_AREA_HEIGHT = 208;
