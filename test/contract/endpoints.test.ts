@@ -301,6 +301,16 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
       await expectRefusal(api.createSession(session), 'notFound');
     });
 
+    it('fills in the muscle groups of a session that was finished without a catalogue', async () => {
+      const { api } = await registerMember(server);
+      const sets = [
+        { exerciseId: 'barbell-curl', setIndex: 0, reps: 10, done: true },
+        { exerciseId: 'plank', setIndex: 0, reps: 10, done: false },
+      ];
+      const session = await api.createSession(buildSessionInput({ sets, muscleGroups: [] }));
+      expect(session.muscleGroups).toEqual(['biceps']);
+    });
+
     it("refuses another account's session id", async () => {
       const { owner, nonOwner } = await setUpPublicWorkout();
       const session = buildSessionInput();

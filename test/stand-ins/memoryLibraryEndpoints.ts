@@ -1,6 +1,7 @@
 import type { CoreEndpoints } from '@/api/endpoints';
 import type { ExercisesById } from '@/domain/exercises/exercise';
 import { SessionCreateSchema } from '@/domain/sessions/completedSession';
+import { completeMuscleGroups } from '@/domain/sessions/trainedMuscleGroups';
 import { getWorkoutPermissions } from '@/domain/workouts/permissions';
 import { parseInput } from '@/state/core/tasks';
 
@@ -64,7 +65,9 @@ export function createLibraryEndpoints(
 
     async createSession(input) {
       const member = authorizeSessionId(input.id);
-      const session = member.sessions.get(input.id) ?? parseInput(SessionCreateSchema, input);
+      const session =
+        member.sessions.get(input.id) ??
+        completeMuscleGroups(parseInput(SessionCreateSchema, input), exercisesById);
       assertRule(!tables.deletedIds.has(session.id), 'notFound', 'This session was deleted');
       if (!member.sessions.has(session.id)) {
         member.sessions.set(session.id, session);

@@ -3,6 +3,7 @@ import {
   CompletedSessionSchema,
   SessionCreateSchema,
 } from '../../../src/domain/sessions/completedSession';
+import { completeMuscleGroups } from '../../../src/domain/sessions/trainedMuscleGroups';
 import type { App, ServerContext } from '../context';
 import { assertKnownExercises } from '../exercises/catalogue';
 import { PageQuerySchema } from '../http/pagination';
@@ -31,7 +32,8 @@ export function registerSessionRoutes(app: App, { database, catalogue }: ServerC
     },
     handler: async ({ viewer, body }, reply) => {
       assertKnownExercises(catalogue, 'sets', body.sets);
-      return reply.code(201).send(await recordSession(database, viewer.uid, body));
+      const session = completeMuscleGroups(body, catalogue.exercisesById);
+      return reply.code(201).send(await recordSession(database, viewer.uid, session));
     },
   });
 

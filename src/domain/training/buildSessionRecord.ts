@@ -1,5 +1,6 @@
 import type { ExercisesById } from '../exercises/exercise';
 import type { LoggedSet, SessionCreate } from '../sessions/completedSession';
+import { listTrainedMuscleGroups } from '../sessions/trainedMuscleGroups';
 import type { ActiveRow, ActiveSession } from './activeSession';
 
 function listLoggedSets(rows: readonly ActiveRow[]): LoggedSet[] {
@@ -18,9 +19,6 @@ export function buildSessionRecord(
   now: number,
 ): SessionCreate {
   const sets = listLoggedSets(rows);
-  const muscleGroups = sets
-    .filter((set) => set.done)
-    .flatMap(({ exerciseId }) => exercisesById.get(exerciseId)?.muscleGroups ?? []);
   return {
     id,
     workoutId,
@@ -30,6 +28,6 @@ export function buildSessionRecord(
     // The device's clock may have been set back since Start.
     finishedAt: Math.max(now, startedAt),
     sets,
-    muscleGroups: [...new Set(muscleGroups)],
+    muscleGroups: listTrainedMuscleGroups(sets, exercisesById),
   };
 }
