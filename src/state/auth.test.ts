@@ -22,12 +22,13 @@ import {
   signUp,
 } from './auth';
 import { selectAppearance, setAppearance } from './device';
+import { storeDraftPhoto } from './draftPhotos';
 import { defineLocalDocument } from './localDocument';
 import { selectPendingCount } from './pendingWrites';
 import { createSession } from './sessions';
 import { refreshAccount } from './sync';
 import { selectOwnWorkouts } from './workouts';
-import { createWorkout, storeDraftPhoto } from './workoutWrites';
+import { createWorkout } from './workoutWrites';
 
 vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
 

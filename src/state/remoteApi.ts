@@ -1,8 +1,6 @@
-import { type SerializedError, weakMapMemoize } from '@reduxjs/toolkit';
 import { type BaseQueryApi, createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
 import type { DiscoverQuery } from '@/api/endpoints';
-import { UNAVAILABLE_FAILURE } from '@/api/RequestError';
 import type { DiscoverPage, MemberProfile, Page, ReportedWorkout } from '@/domain/responses';
 import type { ReportReason } from '@/domain/workouts/report';
 import type { Workout } from '@/domain/workouts/workout';
@@ -166,30 +164,3 @@ export const {
   useReportWorkoutMutation,
   useSendWorkoutMutation,
 } = remoteApi;
-
-export type RemoteError = ActionFailure | SerializedError;
-
-/** RTK Query reports its own errors, such as an abort, with a `name`; a failure has none. */
-export function toActionFailure(error: RemoteError): ActionFailure {
-  return 'name' in error ? UNAVAILABLE_FAILURE : (error as ActionFailure);
-}
-
-/** Converts the result of a query or mutation to what a thunk resolves to. */
-export function toOutcome({ error }: { error?: RemoteError }): Outcome {
-  return error ? { ok: false, failure: toActionFailure(error) } : { ok: true, value: undefined };
-}
-
-export function getListedWorkoutId(item: Workout | ReportedWorkout): string {
-  return 'id' in item ? item.id : item.workout.id;
-}
-
-/**
- * Returns the items of an infinite query's `data`, memoised. A workout whose save count moved it
- * across a page boundary is listed once.
- */
-export const flattenPages = weakMapMemoize(
-  <Item extends Workout | ReportedWorkout>(data: { pages: Page<Item>[] } | undefined): Item[] => {
-    const items = data?.pages.flatMap((page) => page.items) ?? [];
-    return [...new Map(items.map((item) => [getListedWorkoutId(item), item])).values()];
-  },
-);

@@ -5,11 +5,12 @@ import { buildContent, buildSessionInput, fetchCollection } from '../../test/sta
 import { editDisplayedWorkout, setUpMemberDevice } from '../../test/stand-ins/signedInDevice';
 import type { TestDevice } from '../../test/stand-ins/startTestDevice';
 import { signIn, signOut } from './auth';
+import { storeDraftPhoto } from './draftPhotos';
 import { selectPendingCount, selectRefusedWrites } from './pendingWrites';
 import { type Resolution, resolveRefusal } from './resolveRefusal';
 import { createSession, selectRecentSessions } from './sessions';
 import { selectCachedWorkout, selectOwnWorkouts } from './workouts';
-import { createWorkout, deleteWorkout, storeDraftPhoto } from './workoutWrites';
+import { createWorkout, deleteWorkout } from './workoutWrites';
 
 function resolveFirstRefusal(device: TestDevice, resolution: Resolution) {
   return device.runThunk(

@@ -6,16 +6,11 @@ import { delayRequest, loseReply } from '../../test/stand-ins/createTestNetwork'
 import { buildContent, buildSessionInput, fetchCollection } from '../../test/stand-ins/records';
 import { editDisplayedWorkout, setUpMemberDevice } from '../../test/stand-ins/signedInDevice';
 import { signIn, signOut } from './auth';
+import { releaseDraftPhoto, storeDraftPhoto } from './draftPhotos';
 import { selectPendingCount, selectRefusedWrites } from './pendingWrites';
 import { createSession } from './sessions';
 import { selectCachedWorkout, selectOwnWorkouts, selectPendingPhotoId } from './workouts';
-import {
-  createWorkout,
-  deleteWorkout,
-  releaseDraftPhoto,
-  storeDraftPhoto,
-  updateWorkout,
-} from './workoutWrites';
+import { createWorkout, deleteWorkout, updateWorkout } from './workoutWrites';
 
 vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
 

@@ -8,12 +8,10 @@ import { type Workout, type WorkoutContent, WorkoutContentSchema } from '@/domai
 import { selectSyncedWorkout } from './cache/selectors';
 import { selectExercisesById } from './catalogue';
 import { editOutboxAndSend, enqueueWrites } from './core/scheduler';
-import { removeStoredPhoto } from './core/storedPhotos';
 import { createAccountThunk, parseInput } from './core/tasks';
 import type { AccountScope } from './core/types';
 import type { Write } from './outbox/entry';
 import { appendWrites } from './outbox/persistence';
-import { StorageFullError } from './storage/createDeviceStorage';
 import { selectCachedWorkout, selectIsNameTaken } from './workouts';
 
 type WorkoutEdit = {
@@ -125,22 +123,4 @@ export function deleteWorkout(workoutId: string) {
     ].flatMap((workout) => workout?.name ?? []);
     return enqueueWrites(scope, { kind: 'deleteWorkout', recordId: workoutId, releasedNames });
   });
-}
-
-/** Keeps a picked photo across restarts, and resolves to its id for the draft and the writes above. */
-export function storeDraftPhoto(temporaryUri: string) {
-  return createAccountThunk(async ({ services, storage, keys }) => {
-    const photoId = services.generateUuid();
-    // The key records the file's owner, so that deleting the account removes the file.
-    await storage.writeItem(keys.photoPrefix + photoId, photoId);
-    await services.photoStore.storePhoto(photoId, temporaryUri).catch((error: unknown) => {
-      throw new StorageFullError(error);
-    });
-    return photoId;
-  });
-}
-
-/** Removes a photo that a draft no longer uses. Safe after a save: a queued photo stays. */
-export function releaseDraftPhoto(photoId: string) {
-  return createAccountThunk((scope) => scope.runExclusive(() => removeStoredPhoto(scope, photoId)));
 }

@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 
 import { changeOwnPassword, selectAuthStatus, signOut } from '@/state/auth';
-import { flattenPages, REMOTE_TAGS, remoteApi } from '@/state/remoteApi';
+import { REMOTE_TAGS, remoteApi } from '@/state/remoteApi';
+import { flattenPages } from '@/state/remotePages';
 import { selectBlockedMembers } from '@/state/shares';
 import { refreshAccount } from '@/state/sync';
 import { selectFeaturedWorkouts } from '@/state/workouts';

@@ -1,13 +1,14 @@
 import { findFreeName } from '@/domain/workouts/findFreeName';
 import type { PhotoChange } from '@/domain/workouts/photo';
 import type { Workout } from '@/domain/workouts/workout';
+import { storeDraftPhoto } from '@/state/draftPhotos';
 import { selectRefusedWrites } from '@/state/pendingWrites';
 import { resolveRefusal } from '@/state/resolveRefusal';
 import { saveWorkout, unsaveWorkout } from '@/state/saves';
 import { createSession, deleteSession, selectRecentSessions } from '@/state/sessions';
 import { setExerciseStarred } from '@/state/stars';
 import { selectOwnWorkoutNames, selectOwnWorkouts } from '@/state/workouts';
-import { createWorkout, deleteWorkout, storeDraftPhoto } from '@/state/workoutWrites';
+import { createWorkout, deleteWorkout } from '@/state/workoutWrites';
 
 import { buildContent, buildSessionInput } from '../stand-ins/records';
 import { editDisplayedWorkout } from '../stand-ins/signedInDevice';

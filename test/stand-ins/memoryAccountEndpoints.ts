@@ -9,8 +9,8 @@ import {
 } from '@/domain/accounts/account';
 import { parseInput } from '@/state/core/tasks';
 
+import { assertRule } from './assertRule';
 import type { MemberRow, MemoryTables } from './memoryTables';
-import { assertRule } from './memoryWorkoutEndpoints';
 
 export function createAccountEndpoints(tables: MemoryTables, token: string | null) {
   function issueCredentials(member: MemberRow) {

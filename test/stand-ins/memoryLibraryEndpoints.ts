@@ -5,8 +5,8 @@ import { completeMuscleGroups } from '@/domain/sessions/trainedMuscleGroups';
 import { getWorkoutPermissions } from '@/domain/workouts/permissions';
 import { parseInput } from '@/state/core/tasks';
 
+import { assertRule } from './assertRule';
 import type { MemberRow, MemoryTables } from './memoryTables';
-import { assertRule } from './memoryWorkoutEndpoints';
 
 export function createLibraryEndpoints(
   tables: MemoryTables,

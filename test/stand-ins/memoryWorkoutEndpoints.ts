@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CoreEndpoints } from '@/api/endpoints';
-import { RequestError } from '@/api/RequestError';
-import { type ErrorCode, NAME_TAKEN_MESSAGE, WORKOUT_REMOVED_MESSAGE } from '@/domain/errors';
+import { NAME_TAKEN_MESSAGE, WORKOUT_REMOVED_MESSAGE } from '@/domain/errors';
 import type { ExercisesById } from '@/domain/exercises/exercise';
 import { matchesWorkoutFilters } from '@/domain/filters';
 import { toNameKey, toSearchKey } from '@/domain/text';
@@ -13,19 +12,8 @@ import { PHOTO_LIMITS } from '@/domain/workouts/photo';
 import { type WorkoutContent, WorkoutContentSchema } from '@/domain/workouts/workout';
 import { parseInput } from '@/state/core/tasks';
 
+import { assertRule } from './assertRule';
 import type { MemberRow, MemoryTables, WorkoutRow } from './memoryTables';
-
-/** Throws the refusal unless `condition` holds. */
-export function assertRule(
-  condition: unknown,
-  code: ErrorCode,
-  message: string,
-  field?: string,
-): asserts condition {
-  if (!condition) {
-    throw new RequestError({ code, message, ...(field && { fields: { [field]: message } }) });
-  }
-}
 
 export function createWorkoutEndpoints(
   tables: MemoryTables,

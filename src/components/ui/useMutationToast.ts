@@ -1,4 +1,4 @@
-import { type RemoteError, toActionFailure } from '@/state/remoteApi';
+import { toActionFailure, type RemoteError } from '@/state/remoteErrors';
 
 import { useToast } from './ToastProvider';
 

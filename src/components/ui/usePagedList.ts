@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAppSelector } from '@/state/hooks';
-import { type RemoteError, toActionFailure } from '@/state/remoteApi';
+import { toActionFailure, type RemoteError } from '@/state/remoteErrors';
 import { selectIsOffline } from '@/state/sync';
 
 export type InfiniteQuery = {

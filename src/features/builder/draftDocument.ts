@@ -6,11 +6,11 @@ import type { ExercisesById } from '@/domain/exercises/exercise';
 import { changeEndsFeaturing } from '@/domain/workouts/permissions';
 import { selectUser } from '@/state/auth';
 import { selectExercisesById } from '@/state/catalogue';
+import { releaseDraftPhoto } from '@/state/draftPhotos';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { defineLocalDocument } from '@/state/localDocument';
 import type { AppThunk, RootState } from '@/state/store';
 import { selectOwnWorkouts } from '@/state/workouts';
-import { releaseDraftPhoto } from '@/state/workoutWrites';
 
 type DraftChange = Partial<BuilderDraft> | ((draft: BuilderDraft) => BuilderDraft);
 

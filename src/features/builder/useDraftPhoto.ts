@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useRunAction } from '@/components/ui/useRunAction';
 import { useServices } from '@/services/ServicesContext';
 import type { PhotoPickResult, PhotoSource } from '@/services/types';
-import { storeDraftPhoto } from '@/state/workoutWrites';
+import { storeDraftPhoto } from '@/state/draftPhotos';
 
 import { useChangeDraft } from './draftDocument';
 

@@ -14,12 +14,11 @@ import type { Page, ReportedWorkout } from '@/domain/responses';
 import { MIN_CANDIDATE_SAVE_COUNT } from '@/domain/workouts/popularity';
 import type { Workout } from '@/domain/workouts/workout';
 import {
-  flattenPages,
-  getListedWorkoutId,
   useCandidatesInfiniteQuery,
   useFeaturedInfiniteQuery,
   useReportedInfiniteQuery,
 } from '@/state/remoteApi';
+import { flattenPages, getListedWorkoutId } from '@/state/remotePages';
 import { SPACE } from '@/theme/tokens';
 
 import { FeaturingCard, ReportCard } from './CuratorCards';

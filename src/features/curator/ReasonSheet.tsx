@@ -19,7 +19,7 @@ import {
   type ReportReason,
   ReportReasonSchema,
 } from '@/domain/workouts/report';
-import { type RemoteError, toOutcome } from '@/state/remoteApi';
+import { toOutcome, type RemoteError } from '@/state/remoteErrors';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 const ReasonFormSchema = v.object({ reason: ReportReasonSchema });

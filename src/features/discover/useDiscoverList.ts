@@ -5,7 +5,8 @@ import { usePagedList } from '@/components/ui/usePagedList';
 import type { TagFilters } from '@/domain/filters';
 import type { Workout } from '@/domain/workouts/workout';
 import { useAppSelector } from '@/state/hooks';
-import { flattenPages, useDiscoverInfiniteQuery } from '@/state/remoteApi';
+import { useDiscoverInfiniteQuery } from '@/state/remoteApi';
+import { flattenPages } from '@/state/remotePages';
 import { selectBlockedMembers } from '@/state/shares';
 import { selectIsOffline } from '@/state/sync';
 

@@ -17,7 +17,8 @@ import { useBlockToggle } from '@/features/account/useBlockToggle';
 import { WorkoutGrid, WorkoutGridSkeleton } from '@/features/workout/WorkoutGrid';
 import { selectUser } from '@/state/auth';
 import { useAppSelector } from '@/state/hooks';
-import { flattenPages, type ProfilePage, useProfileInfiniteQuery } from '@/state/remoteApi';
+import { useProfileInfiniteQuery, type ProfilePage } from '@/state/remoteApi';
+import { flattenPages } from '@/state/remotePages';
 import { SPACE } from '@/theme/tokens';
 
 import { MemberHeading } from './MemberHeading';

@@ -10,7 +10,8 @@ import type { User } from '@/domain/accounts/account';
 import { getWorkoutPermissions } from '@/domain/workouts/permissions';
 import type { Workout } from '@/domain/workouts/workout';
 import { useAppSelector } from '@/state/hooks';
-import { toOutcome, useSendWorkoutMutation } from '@/state/remoteApi';
+import { useSendWorkoutMutation } from '@/state/remoteApi';
+import { toOutcome } from '@/state/remoteErrors';
 import { selectIsWorkoutSynced } from '@/state/workouts';
 
 import { LinkActions } from './LinkActions';

@@ -6,7 +6,8 @@ import { UuidSchema } from '@/domain/scalars';
 import type { Workout } from '@/domain/workouts/workout';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import type { ActionFailure } from '@/state/outcome';
-import { toActionFailure, useWorkoutQuery } from '@/state/remoteApi';
+import { useWorkoutQuery } from '@/state/remoteApi';
+import { toActionFailure } from '@/state/remoteErrors';
 import { refreshAccount } from '@/state/sync';
 import { selectCachedWorkout, selectDeletedWorkoutIds } from '@/state/workouts';
 
