@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import * as v from 'valibot';
 
 import { type User, UsernameSchema } from '../../../src/domain/accounts/account';
-import { replacePassword } from '../auth/passwords';
+import { hashPassword, replacePasswordHash } from '../auth/passwords';
 import { connectDatabase, type Database } from '../db/database';
 import { describeDatabaseFailure } from '../db/errors';
 import { HttpError } from '../http/HttpError';
@@ -30,7 +30,7 @@ const COMMANDS: Record<string, (database: Database, user: User) => Promise<strin
   },
   'password reset': async (database, user) => {
     const password = createTemporaryPassword();
-    await replacePassword(database, user.uid, password);
+    await replacePasswordHash(database, user.uid, await hashPassword(password));
     return `${user.username} is signed out on every device. Temporary password: ${password}`;
   },
 };

@@ -93,14 +93,13 @@ export async function runWithPassword<Result>(
   });
 }
 
-/** Sets the password, lifts any lock, and revokes every token but `keptToken`. */
-export async function replacePassword(
+/** Stores `passwordHash`, clears any lock, and revokes every token but `keptToken`. */
+export async function replacePasswordHash(
   database: Database,
   uid: string,
-  password: string,
+  passwordHash: string,
   keptToken?: string,
 ): Promise<void> {
-  const passwordHash = await hashPassword(password);
   await database.transaction(async (transaction) => {
     await transaction
       .update(users)

@@ -10,7 +10,7 @@ import { userFields } from '../accounts/userFields';
 import { type Database, getOnlyRow } from '../db/database';
 import { users } from '../db/schema';
 import { HttpError, createFieldError } from '../http/HttpError';
-import { hashPassword, replacePassword, runWithPassword } from './passwords';
+import { hashPassword, replacePasswordHash, runWithPassword } from './passwords';
 import { issueToken } from './tokens';
 
 export async function signUpMember(
@@ -54,10 +54,12 @@ export async function changeMemberPassword(
   { uid, token }: { uid: string; token: string },
   { currentPassword, newPassword }: PasswordChange,
 ): Promise<void> {
+  // Hashed first, so that the transaction does not wait in the hash queue.
+  const newHash = await hashPassword(newPassword);
   const outcome = await runWithPassword(
     database,
     { uid, password: currentPassword },
-    (transaction) => replacePassword(transaction, uid, newPassword, token),
+    (transaction) => replacePasswordHash(transaction, uid, newHash, token),
   );
   if (!outcome) {
     // Not a 401, which the app would take for a revoked token.
