@@ -1,6 +1,6 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-// DDL takes no parameters, so these helpers inline their values.
+// DDL takes no parameters, so these functions inline their values.
 
 export function requireRange(value: SQLWrapper, min: number, max: number): SQL {
   return sql`${value} between ${min} and ${max}`.inlineParams();

@@ -1,8 +1,24 @@
-import type { WorkoutTags } from '../tags';
+import * as v from 'valibot';
+
+import {
+  DifficultySchema,
+  DurationSchema,
+  EquipmentSchema,
+  GoalSchema,
+  MuscleGroupSchema,
+} from '../tags';
 import { WORKOUT_LIMITS } from '../workouts/workout';
 
 /** The member's choices. `equipment` is what they have, not what the workout must use. */
-export type GeneratorRequest = WorkoutTags;
+export const GeneratorRequestSchema = v.object({
+  goal: GoalSchema,
+  difficulty: DifficultySchema,
+  durationMin: DurationSchema,
+  equipment: v.array(EquipmentSchema),
+  muscleGroups: v.array(MuscleGroupSchema),
+});
+
+export type GeneratorRequest = v.InferOutput<typeof GeneratorRequestSchema>;
 
 export const GENERATION_FAILED_MESSAGE = "Couldn't build a workout, try fewer limits";
 

@@ -8,8 +8,6 @@ import { useOpenBuilder } from '@/features/builder/useOpenBuilder';
 import { AuthorLink } from '@/features/workout/AuthorLink';
 import { useSaveToggle } from '@/features/workout/useSaveToggle';
 import { WorkoutItemRow } from '@/features/workout/WorkoutItemRow';
-import { selectUser } from '@/state/auth';
-import { useAppSelector } from '@/state/hooks';
 
 import type { FeaturedResult } from './documents';
 import { ResultFrame } from './ResultFrame';
@@ -18,8 +16,7 @@ type FeaturedResultScreenProps = { result: FeaturedResult; workout: Workout };
 
 export function FeaturedResultScreen({ result, workout }: FeaturedResultScreenProps) {
   const { openCopy } = useOpenBuilder();
-  const { isSaved, saveCount, toggleSave } = useSaveToggle(workout);
-  const isOwn = useAppSelector((state) => selectUser(state)?.uid === workout.ownerUid);
+  const { canSave, isSaved, saveCount, toggleSave } = useSaveToggle(workout);
   return (
     <ResultFrame
       result={result}
@@ -38,7 +35,7 @@ export function FeaturedResultScreen({ result, workout }: FeaturedResultScreenPr
         <WorkoutItemRow key={index} item={item} />
       ))}
       saveButton={
-        !isOwn && (
+        canSave && (
           <Button label={isSaved ? 'Unsave' : 'Save'} variant="secondary" onPress={toggleSave} />
         )
       }

@@ -1,26 +1,12 @@
 import * as v from 'valibot';
 
 import { BuiltWorkoutSchema } from '@/domain/generator/builtWorkout';
-import {
-  DifficultySchema,
-  DurationSchema,
-  EquipmentSchema,
-  GoalSchema,
-  MuscleGroupSchema,
-} from '@/domain/tags';
+import { GeneratorRequestSchema } from '@/domain/generator/request';
 import { defineLocalDocument } from '@/state/localDocument';
-
-const RequestSchema = v.object({
-  goal: GoalSchema,
-  difficulty: DifficultySchema,
-  durationMin: DurationSchema,
-  equipment: v.array(EquipmentSchema),
-  muscleGroups: v.array(MuscleGroupSchema),
-});
 
 const FeaturedResultSchema = v.object({
   kind: v.literal('featured'),
-  request: RequestSchema,
+  request: GeneratorRequestSchema,
   workoutId: v.string(),
   /** The featured matches shown for this request so far, the current one included. */
   shownWorkoutIds: v.array(v.string()),
@@ -28,7 +14,7 @@ const FeaturedResultSchema = v.object({
 
 const BuiltResultSchema = v.object({
   kind: v.literal('built'),
-  request: RequestSchema,
+  request: GeneratorRequestSchema,
   /** Assigned before Save, so that a session started earlier refers to the saved workout. */
   workoutId: v.string(),
   ...BuiltWorkoutSchema.entries,
@@ -41,7 +27,7 @@ export type FeaturedResult = v.InferOutput<typeof FeaturedResultSchema>;
 export type BuiltResult = v.InferOutput<typeof BuiltResultSchema>;
 export type GeneratorResult = FeaturedResult | BuiltResult;
 
-export const requestDocument = defineLocalDocument('generatorRequest', RequestSchema, {
+export const requestDocument = defineLocalDocument('generatorRequest', GeneratorRequestSchema, {
   goal: 'muscle',
   difficulty: 'intermediate',
   durationMin: 30,

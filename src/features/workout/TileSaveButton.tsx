@@ -5,10 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatCount } from '@/domain/text';
-import { getWorkoutPermissions } from '@/domain/workouts/permissions';
 import type { Workout } from '@/domain/workouts/workout';
-import { selectUser } from '@/state/auth';
-import { useAppSelector } from '@/state/hooks';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
@@ -23,10 +20,8 @@ export function TileSaveButton({
   inset?: number;
 }) {
   const styles = useStyles();
-  const viewer = useAppSelector(selectUser);
-  const { isSaved, saveCount, toggleSave } = useSaveToggle(workout);
+  const { canSave, isSaved, saveCount, toggleSave } = useSaveToggle(workout);
   const countLabel = formatCount(saveCount, 'save');
-  const canSave = viewer !== null && getWorkoutPermissions(workout, viewer).canSave;
   const color = canSave && !isSaved ? 'onCover' : 'onAccent';
   const cornerStyle = [styles.corner, { padding: inset }];
 

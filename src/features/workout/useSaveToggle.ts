@@ -1,10 +1,14 @@
 import { useRunAction } from '@/components/ui/useRunAction';
+import { getWorkoutPermissions } from '@/domain/workouts/permissions';
 import type { Workout } from '@/domain/workouts/workout';
+import { selectUser } from '@/state/auth';
 import { useAppSelector } from '@/state/hooks';
 import { saveWorkout, selectIsWorkoutSaved, selectSaveCount, unsaveWorkout } from '@/state/saves';
 
 export function useSaveToggle(workout: Workout) {
   const runAction = useRunAction();
+  const viewer = useAppSelector(selectUser);
+  const canSave = viewer !== null && getWorkoutPermissions(workout, viewer).canSave;
   const isSaved = useAppSelector((state) => selectIsWorkoutSaved(state, workout.id));
   const saveCount = useAppSelector((state) => selectSaveCount(state, workout));
 
@@ -12,5 +16,5 @@ export function useSaveToggle(workout: Workout) {
     void runAction(isSaved ? unsaveWorkout(workout.id) : saveWorkout(workout));
   }
 
-  return { isSaved, saveCount, toggleSave };
+  return { canSave, isSaved, saveCount, toggleSave };
 }
