@@ -4,12 +4,13 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SPACE } from '@/theme/tokens';
 
+import { usePathChange } from '../navigation/usePathChange';
 import { Text } from './Text';
 
 type DialogProps = {
   title: string;
   message?: string;
-  /** Called for Android's back button and the Escape key. */
+  /** Called for Android's back button, the Escape key and a change of screen. */
   onClose: () => void;
   /** Fields and buttons, stacked. */
   children: ReactNode;
@@ -18,6 +19,8 @@ type DialogProps = {
 /** Shown while it is mounted. iOS presents one dialog at a time. */
 export function Dialog({ title, message, onClose, children }: DialogProps) {
   const styles = useStyles();
+  usePathChange(onClose);
+
   return (
     <Modal
       transparent

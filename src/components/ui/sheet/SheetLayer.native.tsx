@@ -1,7 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { type InputComponent, InputComponentContext } from '../InputBox';
@@ -15,15 +14,6 @@ import type { SheetLayerProps } from './types';
 export function SheetLayer({ onClose, children }: SheetLayerProps) {
   useSheetRegistration();
   const closeSheet = useEffectEvent(onClose);
-  const pathname = usePathname();
-  const [initialPathname] = useState(pathname);
-
-  // The portal lies above every screen, so it would cover one that an incoming link opens.
-  useEffect(() => {
-    if (pathname !== initialPathname) {
-      closeSheet();
-    }
-  }, [initialPathname, pathname]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SPACE } from '@/theme/tokens';
 
+import { usePathChange } from '../../navigation/usePathChange';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { SheetLayer } from './SheetLayer';
@@ -34,6 +35,9 @@ export function SheetPanel({
   const [footerHeight, setFooterHeight] = useState(0);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+
+  // A sheet lies above every screen, including one that a link or the browser's back opens.
+  usePathChange(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
