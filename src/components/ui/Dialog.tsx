@@ -6,6 +6,7 @@ import { RADIUS, SPACE } from '@/theme/tokens';
 
 import { usePathChange } from '../navigation/usePathChange';
 import { Text } from './Text';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 type DialogProps = {
   title: string;
@@ -19,6 +20,8 @@ type DialogProps = {
 /** Shown while it is mounted. iOS presents one dialog at a time. */
 export function Dialog({ title, message, onClose, children }: DialogProps) {
   const styles = useStyles();
+  // A button may appear at the position of the one that opened the dialog.
+  const { guardStyle } = useDoubleTapGuard({ isInitiallyBlocked: true });
   usePathChange(onClose);
 
   return (
@@ -39,7 +42,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
               {title}
             </Text>
             {message !== undefined && <Text color="textSecondary">{message}</Text>}
-            <View style={styles.actions}>{children}</View>
+            <View style={[styles.actions, guardStyle]}>{children}</View>
           </View>
         </ScrollView>
       </KeyboardAvoidingView>

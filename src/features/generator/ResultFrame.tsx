@@ -7,7 +7,6 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
 import { formatCount } from '@/domain/text';
 import { formatDurationEstimate } from '@/domain/workouts/duration';
 import type { Workout, WorkoutContent } from '@/domain/workouts/workout';
@@ -43,8 +42,6 @@ export function ResultFrame({
   onCustomise,
 }: ResultFrameProps) {
   const startWorkout = useStartWorkout();
-  // An exercise row appears where the Generate button was.
-  const { guardStyle } = useDoubleTapGuard({ isInitiallyBlocked: true });
   return (
     <Screen
       title={RESULT_TITLE}
@@ -58,7 +55,7 @@ export function ResultFrame({
         </ButtonRow>
       }
     >
-      <ScreenScrollView style={guardStyle}>
+      <ScreenScrollView>
         <WorkoutHeader
           workout={{ ...workout, description: '' }}
           coverHeight={COVER_HEIGHT}

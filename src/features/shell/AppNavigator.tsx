@@ -13,6 +13,7 @@ import { useAppSelector } from '@/state/hooks';
 import { usePalette } from '@/theme/usePalette';
 
 import { CoveredRouteHider } from './CoveredRouteHider';
+import { DoubleTapBoundary } from './DoubleTapBoundary';
 import { useCompleteHistoryEntry } from './useCompleteHistoryEntry';
 import { useDeferredPreload } from './useDeferredPreload';
 
@@ -50,14 +51,16 @@ export function AppNavigator() {
     <ToastProvider>
       <ConfirmProvider>
         <SheetHost>
-          <Stack
-            screenLayout={renderGatedScreen}
-            screenOptions={{
-              headerShown: false,
-              presentation: PRESENTATION,
-              contentStyle: { backgroundColor: palette.page },
-            }}
-          />
+          <DoubleTapBoundary>
+            <Stack
+              screenLayout={renderGatedScreen}
+              screenOptions={{
+                headerShown: false,
+                presentation: PRESENTATION,
+                contentStyle: { backgroundColor: palette.page },
+              }}
+            />
+          </DoubleTapBoundary>
         </SheetHost>
       </ConfirmProvider>
       <SyncAlerts />

@@ -18,8 +18,7 @@ import { useSessionEdits } from './useSessionEdits';
 function NextStepButton({ onFinish }: { onFinish: () => void }) {
   const { session, row } = useDisplayedSession();
   const { tickSet, moveToRow } = useSessionEdits();
-  // This button appears where Start was, so a double tap on Start would tick a set.
-  const { guardStyle, blockTouches } = useDoubleTapGuard({ isInitiallyBlocked: true });
+  const { guardStyle, blockTouches } = useDoubleTapGuard();
 
   function getNextStep() {
     const setIndex = row.sets.findIndex((set) => !set.done);

@@ -12,6 +12,7 @@ import { RADIUS, SPACE } from '@/theme/tokens';
 import { usePathChange } from '../../navigation/usePathChange';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { useDoubleTapGuard } from '../useDoubleTapGuard';
 import { SheetLayer } from './SheetLayer';
 import type { SheetProps } from './types';
 
@@ -61,7 +62,7 @@ export function SheetPanel({
     <SheetLayer title={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.fill}>
         <Animated.View aria-hidden style={[styles.backdrop, backdropStyle]}>
-          <Pressable tabIndex={-1} onPress={onClose} style={styles.fill} />
+          <BackdropPressable onPress={onClose} />
         </Animated.View>
         <View style={styles.column}>
           <BottomSheet
@@ -110,6 +111,14 @@ export function SheetPanel({
         </View>
       </GestureHandlerRootView>
     </SheetLayer>
+  );
+}
+
+function BackdropPressable({ onPress }: { onPress: () => void }) {
+  // It appears above the button that opened the sheet.
+  const { guardStyle } = useDoubleTapGuard({ isInitiallyBlocked: true });
+  return (
+    <Pressable tabIndex={-1} onPress={onPress} style={[StyleSheet.absoluteFill, guardStyle]} />
   );
 }
 
