@@ -42,14 +42,19 @@ test('a wrong current password is marked at its field', async ({ page, backend }
   await expectNoAxeViolations(page);
 });
 
-test('signing out leads to the sign-in form on Home', async ({ page, backend }) => {
-  await signIn(page, await backend.createMember('lifter'), '/profile');
+test('signing out leaves only the sign-in form, on Home', async ({ page, backend }) => {
+  const member = await backend.createMember('lifter');
+  await signIn(page, member, '/profile');
   await getButton(page, /^Account/).click();
+  await submitPasswordChange(page, member.password);
+  await expect(getText(page, 'Password changed')).toBeVisible();
 
   await getButton(page, 'Sign out').click();
 
   await expect(page).toHaveURL('/');
   await expect(getButton(page, 'Sign in')).toBeVisible();
+  // Not retried, since the toast would also disappear by itself.
+  expect(await getText(page, 'Password changed').count()).toBe(0);
 });
 
 test('deleting the account clears the device', async ({ page, backend }) => {

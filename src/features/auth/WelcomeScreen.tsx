@@ -1,5 +1,5 @@
 import { useRoute } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BrandMark } from '@/components/ui/BrandMark';
@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, ScreenBottomSpacer } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useToast } from '@/components/ui/ToastProvider';
 import { selectSignOutReason } from '@/state/auth';
 import { useAppSelector } from '@/state/hooks';
 import { SPACE } from '@/theme/tokens';
@@ -31,6 +32,10 @@ export function WelcomeScreen() {
   // Carries the typed address from one form to the other.
   const [email, setEmail] = useState('');
   const Form = isSigningUp ? SignUpForm : SignInForm;
+  const showToast = useToast();
+
+  // An Undo that the previous account left on screen would apply to the next one.
+  useEffect(() => showToast(null), [showToast]);
 
   return (
     <Screen title={isSigningUp ? 'Sign up' : 'Sign in'} hasTitleBar={false}>
