@@ -63,6 +63,7 @@ test('deleting the account clears the device', async ({ page, backend }) => {
   await signIn(page, member, '/account');
   await getButton(page, 'Delete account').click();
   await expectNoAxeViolations(page);
+  await expect(getButton(page, 'Delete my account')).not.toBeFocused();
 
   await getButton(page, 'Delete my account').click();
 

@@ -8,6 +8,9 @@ import { usePathChange } from '../navigation/usePathChange';
 import { Text } from './Text';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
+// A browser would otherwise focus the first button, and a second Enter would confirm.
+const PANEL_TAB_INDEX = -1;
+
 type DialogProps = {
   title: string;
   message?: string;
@@ -37,7 +40,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
         >
-          <View style={styles.panel} onAccessibilityEscape={onClose}>
+          <View tabIndex={PANEL_TAB_INDEX} style={styles.panel} onAccessibilityEscape={onClose}>
             <Text variant="heading" headingLevel={2}>
               {title}
             </Text>
@@ -67,6 +70,8 @@ const useStyles = createStylesHook((palette) => ({
     borderWidth: StyleSheet.hairlineWidth,
     gap: SPACE.sm,
     maxWidth: 400,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     padding: SPACE.xxl,
     paddingBottom: SPACE.lg,
     width: '100%',

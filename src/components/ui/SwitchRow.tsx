@@ -10,10 +10,9 @@ type SwitchRowProps = {
   subtitle?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 };
 
-export function SwitchRow({ title, subtitle, value, onChange, disabled }: SwitchRowProps) {
+export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) {
   const palette = usePalette();
   // react-native-web colours the active thumb through a prop of its own.
   const webProps = Platform.select({ web: { activeThumbColor: palette.onAccent } });
@@ -27,7 +26,6 @@ export function SwitchRow({ title, subtitle, value, onChange, disabled }: Switch
           accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
-          disabled={disabled}
           hitSlop={SPACE.sm}
           thumbColor={palette.onAccent}
           trackColor={{ false: palette.outline, true: palette.accent }}

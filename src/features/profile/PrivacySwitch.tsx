@@ -36,6 +36,10 @@ export function PrivacySwitch({ isPublic }: { isPublic: boolean }) {
   }
 
   async function handleChange(value: boolean) {
+    // Ignoring the change, unlike disabling the switch, keeps the keyboard focus on it.
+    if (pendingValue !== null) {
+      return;
+    }
     setPendingValue(value);
     const outcome = await runAction(setProfilePublic(value));
     setPendingValue(null);
@@ -53,7 +57,6 @@ export function PrivacySwitch({ isPublic }: { isPublic: boolean }) {
           : 'Nobody can find your workouts. Anyone with a link can still view that one.'
       }
       value={pendingValue ?? isPublic}
-      disabled={pendingValue !== null}
       onChange={handleChange}
     />
   );
