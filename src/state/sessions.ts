@@ -14,7 +14,7 @@ import { enqueueWrites, syncAccount } from './core/scheduler';
 import { createAccountThunk, parseInput } from './core/tasks';
 import type { RootState } from './core/types';
 import { createEntriesSelector, STABLE_LIST_OPTIONS } from './outbox/selectors';
-import { selectIsAccountLoaded, selectIsOffline } from './sync';
+import { selectIsAccountLoaded, selectRefreshFailure } from './sync';
 import { selectDeletedWorkoutIds } from './workouts';
 
 const selectSessionEntries = createEntriesSelector('createSession', 'deleteSession');
@@ -78,14 +78,14 @@ export const selectRecentSessions = createSelector(
   STABLE_LIST_OPTIONS,
 );
 
-/** `unavailable` means that the month is not on the device, and the device is offline. */
+/** `unavailable` means that the month is not on the device, and cannot be fetched now. */
 export function selectMonthStatus(
   state: RootState,
   month: string,
 ): 'ready' | 'loading' | 'unavailable' {
   const version = state.cache.monthVersions[month];
   if (version === MISSING_VERSION || (!version && !selectIsAccountLoaded(state))) {
-    return selectIsOffline(state) ? 'unavailable' : 'loading';
+    return selectRefreshFailure(state) ? 'unavailable' : 'loading';
   }
   return version && !state.cache.partitions.sessions[month] ? 'loading' : 'ready';
 }

@@ -24,11 +24,12 @@ import {
   createSession,
   deleteSession,
   selectMonthSessions,
+  selectMonthStatus,
   selectRecentSessions,
 } from './sessions';
 import { dismissShare, selectShares } from './shares';
 import { selectStarredExerciseIds, setExerciseStarred } from './stars';
-import { refreshAccount, selectIsOffline } from './sync';
+import { refreshAccount, selectIsOffline, selectRefreshFailure } from './sync';
 import {
   selectCachedWorkout,
   selectFeaturedWorkouts,
@@ -256,6 +257,21 @@ describe('refreshing', () => {
     selectors.forEach((selector, index) =>
       expect(selector(device.store.getState())).toBe(results[index]),
     );
+  });
+
+  it('reports a month as unavailable only while the server fails', async () => {
+    const device = await startTestDevice();
+    device.network.setFault(failRequest('unavailable'), 'fetchChanges');
+    await device.runThunk(signIn((await registerMember(device.server)).login));
+    await device.store.dispatch(refreshAccount());
+    expect(device.select(selectRefreshFailure)).toMatchObject({ code: 'unavailable' });
+    expect(device.select(selectMonthStatus, '2026-06')).toBe('unavailable');
+
+    device.network.setFault(null, 'fetchChanges');
+    await device.runThunk(refreshAccount());
+
+    expect(device.select(selectRefreshFailure)).toBeNull();
+    expect(device.select(selectMonthStatus, '2026-06')).toBe('ready');
   });
 
   it('fails ensureCatalogue within ten seconds on a slow network, and keeps the late download', async () => {

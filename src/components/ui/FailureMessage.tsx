@@ -15,7 +15,7 @@ export function FailureMessage({ failure, onRetry }: FailureMessageProps) {
       ? {
           icon: WifiOff,
           title: failure.message,
-          message: "This will load when you're back online. Your library still works.",
+          message: "This will load when you're back online.",
         }
       : { icon: CircleAlert, title: "Couldn't load this", message: failure.message };
 

@@ -1,14 +1,17 @@
 import Ban from 'lucide-react-native/icons/ban';
 
+import { AccountPlaceholder } from '@/components/ui/AccountPlaceholder';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/state/hooks';
 import { selectBlockedMembers } from '@/state/shares';
+import { SIZE } from '@/theme/tokens';
 
 import { useBlockToggle } from './useBlockToggle';
 
@@ -20,7 +23,9 @@ export function BlockedMembersScreen() {
     <Screen title="Blocked members">
       <ScreenScrollView>
         {blockedMembers.length === 0 ? (
-          <StateMessage icon={Ban} title="You haven't blocked anyone" message={EXPLANATION} />
+          <AccountPlaceholder skeleton={<Skeleton height={SIZE.row} />}>
+            <StateMessage icon={Ban} title="You haven't blocked anyone" message={EXPLANATION} />
+          </AccountPlaceholder>
         ) : (
           <>
             <Text color="textSecondary">{EXPLANATION}</Text>

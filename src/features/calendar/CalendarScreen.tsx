@@ -1,10 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useAccountRefresh } from '@/components/ui/useAccountRefresh';
@@ -13,6 +11,7 @@ import { isCalendarDate } from '@/domain/sessions/completedSession';
 import { getMonthBucket } from '@/domain/sync/partition';
 
 import { DaySessions } from './DaySessions';
+import { MissingSessionsNotice } from './MissingSessionsNotice';
 import { MonthGrid } from './MonthGrid';
 import { useLoadMonth, useMonthSessions } from './useMonthSessions';
 import { useToday } from './useToday';
@@ -58,14 +57,7 @@ function Calendar({ initialSelection }: { initialSelection: Selection | null }) 
           onChangeMonth={showMonth}
           onSelectDate={(nextDate) => setSelection(createSelection(nextDate))}
         />
-        {status === 'unavailable' && (
-          <Notice
-            tone="warning"
-            icon={WifiOff}
-            message="You're offline, and this month isn't on this device. Reconnect to see it."
-            action={{ label: 'Retry', onPress: refreshProps.onRefresh }}
-          />
-        )}
+        {status === 'unavailable' && <MissingSessionsNotice period="this month" />}
         <DaySessions
           date={selectedDate}
           today={today}

@@ -1,7 +1,4 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +10,7 @@ import { getMonthBucket } from '@/domain/sync/partition';
 import { selectExercisesById } from '@/state/catalogue';
 import { useAppSelector } from '@/state/hooks';
 
+import { MissingSessionsNotice } from './MissingSessionsNotice';
 import { MuscleSetChart } from './MuscleSetChart';
 import { useMonthSessions } from './useMonthSessions';
 
@@ -25,8 +23,7 @@ function WeekTotals({ week }: { week: Week }) {
   const statuses = [first.status, last.status];
 
   if (statuses.includes('unavailable')) {
-    const message = "You're offline, and part of this week isn't on this device.";
-    return <Notice tone="warning" icon={WifiOff} message={message} />;
+    return <MissingSessionsNotice period="part of this week" />;
   }
   if (statuses.includes('loading')) {
     return <Skeleton height={160} />;

@@ -18,7 +18,7 @@ export function useDiscoverList(filters: TagFilters, searchText: string) {
   const list = usePagedList(query);
   const isOffline = useAppSelector(selectIsOffline);
   const blockedMembers = useAppSelector(selectBlockedMembers);
-  const failure = list.failure ?? (isOffline ? OFFLINE_FAILURE : undefined);
+  const failure = isOffline ? OFFLINE_FAILURE : list.failure;
   // The previous results stay while a new search loads, but not once it has failed.
   const data = failure ? query.currentData : query.data;
 

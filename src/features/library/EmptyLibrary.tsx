@@ -1,15 +1,12 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import SearchX from 'lucide-react-native/icons/search-x';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 
+import { AccountPlaceholder } from '@/components/ui/AccountPlaceholder';
 import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { OFFLINE_MESSAGE } from '@/domain/errors';
 import { useOpenBuilder } from '@/features/builder/useOpenBuilder';
-import { useAppSelector } from '@/state/hooks';
-import { selectIsAccountLoaded, selectIsOffline } from '@/state/sync';
 import { SPACE } from '@/theme/tokens';
 
 type EmptyLibraryProps = {
@@ -21,8 +18,6 @@ type EmptyLibraryProps = {
 
 export function EmptyLibrary({ isFilteredOut, hint, onClearFilters }: EmptyLibraryProps) {
   const { openNewWorkout } = useOpenBuilder();
-  const isLoaded = useAppSelector(selectIsAccountLoaded);
-  const isOffline = useAppSelector(selectIsOffline);
 
   if (isFilteredOut) {
     return (
@@ -31,22 +26,16 @@ export function EmptyLibrary({ isFilteredOut, hint, onClearFilters }: EmptyLibra
       </StateMessage>
     );
   }
-  if (isLoaded) {
-    return (
+  return (
+    <AccountPlaceholder skeleton={<LibrarySkeleton />}>
       <StateMessage icon={Bookmark} title="Save or create a workout to see it here" message={hint}>
         <Button label="Create a workout" onPress={openNewWorkout} />
       </StateMessage>
-    );
-  }
-  if (isOffline) {
-    return (
-      <StateMessage
-        icon={WifiOff}
-        title={OFFLINE_MESSAGE}
-        message="Your library will download as soon as you're back online."
-      />
-    );
-  }
+    </AccountPlaceholder>
+  );
+}
+
+function LibrarySkeleton() {
   return (
     <View accessible role="progressbar" aria-label="Loading your library" style={styles.skeletons}>
       <Skeleton height={88} />

@@ -4,6 +4,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import Settings from 'lucide-react-native/icons/settings';
 import { StyleSheet, View } from 'react-native';
 
+import { AccountPlaceholder } from '@/components/ui/AccountPlaceholder';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -19,7 +20,6 @@ import { selectUser } from '@/state/auth';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { remoteApi } from '@/state/remoteApi';
 import { toOutcome } from '@/state/remoteErrors';
-import { selectIsAccountLoaded } from '@/state/sync';
 import { selectOwnWorkouts } from '@/state/workouts';
 import { SPACE } from '@/theme/tokens';
 
@@ -29,7 +29,6 @@ import { PrivacySwitch } from './PrivacySwitch';
 export function OwnProfileScreen() {
   const user = useAppSelector(selectUser);
   const workouts = useAppSelector(selectOwnWorkouts);
-  const isLoaded = useAppSelector(selectIsAccountLoaded);
   const refreshProps = useAccountRefresh();
 
   return (
@@ -38,7 +37,11 @@ export function OwnProfileScreen() {
         data={workouts}
         {...refreshProps}
         ListHeaderComponent={user && <OwnProfileHeader user={user} />}
-        ListEmptyComponent={isLoaded ? <NoOwnWorkouts /> : <WorkoutGridSkeleton />}
+        ListEmptyComponent={
+          <AccountPlaceholder skeleton={<WorkoutGridSkeleton />}>
+            <NoOwnWorkouts />
+          </AccountPlaceholder>
+        }
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import type { CollectionName, CollectionRecord, Partition } from '@/domain/sync/partition';
 
 import { accountClosed } from '../core/authSlice';
+import type { ActionFailure } from '../outcome';
 
 // Neither version ever equals one of the server's, so the next refresh fetches the partition.
 /** The version of a partition that an acknowledged write has changed on the device. */
@@ -29,6 +30,8 @@ type CacheState = CacheSummary & {
   saveCounts: Record<string, number>;
   /** Workouts whose deletion the server acknowledged since the start. */
   deletedWorkoutIds: string[];
+  /** Null unless the latest refresh failed. */
+  refreshFailure: ActionFailure | null;
 };
 
 const initialState: CacheState = {
@@ -45,6 +48,7 @@ const initialState: CacheState = {
   isComplete: false,
   saveCounts: {},
   deletedWorkoutIds: [],
+  refreshFailure: null,
 };
 
 export const cacheSlice = createSlice({
@@ -67,6 +71,9 @@ export const cacheSlice = createSlice({
     refreshCompleted(state) {
       state.isComplete = true;
     },
+    refreshFailureChanged(state, { payload }: PayloadAction<ActionFailure | null>) {
+      state.refreshFailure = payload;
+    },
     saveCountsChanged(state, { payload }: PayloadAction<Record<string, number>>) {
       Object.assign(state.saveCounts, payload);
     },
@@ -81,6 +88,7 @@ export const {
   summaryLoaded,
   partitionsChanged,
   refreshCompleted,
+  refreshFailureChanged,
   saveCountsChanged,
   workoutDeleted,
 } = cacheSlice.actions;

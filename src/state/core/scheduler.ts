@@ -1,3 +1,4 @@
+import { refreshFailureChanged } from '../cache/cacheSlice';
 import { refreshCache } from '../cache/refresh';
 import type { OutboxEntry, Write } from '../outbox/entry';
 import { flushChannel } from '../outbox/flushChannel';
@@ -35,6 +36,9 @@ export function scheduleRetry(scope: AccountScope): void {
 
 async function refreshWithRetry(scope: AccountScope): Promise<Outcome> {
   const outcome = await captureOutcome(scope.device, () => refreshCache(scope));
+  if (scope.account.current === scope) {
+    scope.dispatch(refreshFailureChanged(outcome.ok ? null : outcome.failure));
+  }
   if (!outcome.ok) {
     scheduleRetry(scope);
   }

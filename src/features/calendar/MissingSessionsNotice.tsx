@@ -1,0 +1,21 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+
+import { Notice } from '@/components/ui/Notice';
+import { useRunAction } from '@/components/ui/useRunAction';
+import { OFFLINE_MESSAGE } from '@/domain/errors';
+import { useAppSelector } from '@/state/hooks';
+import { refreshAccount, selectIsOffline } from '@/state/sync';
+
+/** Says why the sessions of `period`, such as "this month", cannot be shown. */
+export function MissingSessionsNotice({ period }: { period: string }) {
+  const runAction = useRunAction();
+  const isOffline = useAppSelector(selectIsOffline);
+  return (
+    <Notice
+      tone="warning"
+      icon={isOffline ? WifiOff : undefined}
+      message={`${isOffline ? OFFLINE_MESSAGE : "Setfolk isn't answering"}, and ${period} isn't on this device.`}
+      action={{ label: 'Retry', onPress: () => runAction(refreshAccount()) }}
+    />
+  );
+}
