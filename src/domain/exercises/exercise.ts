@@ -84,5 +84,8 @@ export function getExerciseDifficulty(exercise: Pick<Exercise, 'difficulty'>): D
 
 /** Falls back to the words of the id while the device's catalogue lacks the exercise. */
 export function getExerciseName(exerciseId: string, exercisesById: ExercisesById): string {
-  return exercisesById.get(exerciseId)?.name ?? exerciseId.replace(/-/g, ' ');
+  return (
+    exercisesById.get(exerciseId)?.name ??
+    exerciseId.replace(/-/g, ' ').replace(/\b\w/g, (initial) => initial.toUpperCase())
+  );
 }

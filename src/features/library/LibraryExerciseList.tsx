@@ -4,6 +4,7 @@ import { RowGroupItem } from '@/components/ui/Card';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { useAccountRefresh } from '@/components/ui/useAccountRefresh';
 import { matchesExerciseFilters } from '@/domain/filters';
+import { CatalogueDownload } from '@/features/exercises/CatalogueDownload';
 import { CatalogueRow } from '@/features/exercises/CatalogueRow';
 import { selectExercisesById } from '@/state/catalogue';
 import { useAppSelector } from '@/state/hooks';
@@ -27,6 +28,9 @@ export function LibraryExerciseList({ filters, header, onClearFilters }: Library
     matchesExerciseFilters(exercise, filters),
   );
 
+  if (starredIds.size > 0 && exercisesById.size === 0) {
+    return <CatalogueDownload />;
+  }
   return (
     <ScreenList
       data={exercises}
