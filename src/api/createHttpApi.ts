@@ -116,8 +116,8 @@ export function createHttpApi(apiUrl: string): ConnectApi {
       blockMember: (username) => sendCommand('PUT', encodePath`/blocks/${username}`),
       unblockMember: (username) => sendCommand('DELETE', encodePath`/blocks/${username}`),
 
-      listFeatured: (cursor) =>
-        fetchJson(WorkoutPageSchema, 'GET', appendQuery('/workouts/featured', { cursor })),
+      listFeatured: (query) =>
+        fetchJson(WorkoutPageSchema, 'GET', appendQuery('/workouts/featured', query)),
       listCandidates: (cursor) =>
         fetchJson(WorkoutPageSchema, 'GET', appendQuery('/workouts/candidates', { cursor })),
       listReported: (cursor) =>

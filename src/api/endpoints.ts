@@ -92,7 +92,7 @@ export type Endpoints = CoreEndpoints & {
   unblockMember(username: string): Promise<void>;
 
   /** GET /workouts/featured */
-  listFeatured(cursor?: string): Promise<Page<Workout>>;
+  listFeatured(query: DiscoverQuery): Promise<Page<Workout>>;
   /** GET /workouts/candidates */
   listCandidates(cursor?: string): Promise<Page<Workout>>;
   /** GET /workouts/reported */

@@ -18,6 +18,8 @@ export const DiscoverPageSchema = v.object({
   ...WorkoutPageSchema.entries,
   /** Present on the first page only. */
   featured: v.optional(v.array(WorkoutSchema)),
+  /** Continues `featured` at GET /workouts/featured. */
+  featuredCursor: v.optional(v.nullable(v.string())),
 });
 
 export const MemberProfileSchema = v.object({

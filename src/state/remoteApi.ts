@@ -97,10 +97,12 @@ export const remoteApi = createApi({
           return { ...profile, ...workouts };
         }),
     }),
-    featured: build.infiniteQuery<Page<Workout>, void, Cursor>({
+    featured: build.infiniteQuery<Page<Workout>, DiscoverQuery, Cursor>({
       ...PAGED_QUERY_OPTIONS,
-      queryFn: ({ pageParam }, context) =>
-        fetchWorkoutPage(context, (api) => api.listFeatured(pageParam ?? undefined)),
+      queryFn: ({ queryArg, pageParam }, context) =>
+        fetchWorkoutPage(context, (api) =>
+          api.listFeatured({ ...queryArg, cursor: pageParam ?? queryArg.cursor }),
+        ),
     }),
     candidates: build.infiniteQuery<Page<Workout>, void, Cursor>({
       ...PAGED_QUERY_OPTIONS,

@@ -90,9 +90,9 @@ it('shows featuring in the store when the mutation resolves', async () => {
     .dispatch(endpoints.setFeatured.initiate({ workoutId: workout.id, featured: true }))
     .unwrap();
   expect(device.select(selectFeaturedWorkouts)).toMatchObject([{ id: workout.id }]);
-  expect(flattenPages(await store.dispatch(endpoints.featured.initiate()).unwrap())).toMatchObject([
-    { id: workout.id },
-  ]);
+  expect(
+    flattenPages(await store.dispatch(endpoints.featured.initiate({})).unwrap()),
+  ).toMatchObject([{ id: workout.id }]);
 });
 
 it("gives a member the server's refusal of a curator list", async () => {

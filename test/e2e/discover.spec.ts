@@ -177,3 +177,15 @@ test.describe('with two featured workouts', () => {
     await expect(page.getByRole('searchbox')).toBeEmpty();
   });
 });
+
+test('the featured strip continues past its first page', async ({ page, backend }) => {
+  await insertRankedWorkouts(backend, 41);
+  await backend.database.$client`update workouts set featured = true`;
+  await signIn(page, await backend.createMember('lifter'));
+  const lastCard = getButton(getFeaturedStrip(page), /^Community pick/).last();
+
+  await expect(async () => {
+    await lastCard.evaluate((card) => card.scrollIntoView({ block: 'nearest' }));
+    expect(await lastCard.innerText()).toContain('Rank 41');
+  }).toPass({ intervals: [30] });
+});

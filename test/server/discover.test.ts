@@ -99,6 +99,7 @@ describe('filters', () => {
 
       expect(await trainer.fetchAllItems(`/workouts/discover?${query}`)).toEqual(expected);
       expect(featured).toEqual(expected.filter((workout) => workout.featured));
+      expect(await trainer.fetchAllItems(`/workouts/featured?${query}`)).toEqual(featured);
     });
 
     await fc.assert(property, { seed: SEED, numRuns: 80 });

@@ -79,22 +79,23 @@ export async function listDiscoverWorkouts(
   if (parameters.cursor) {
     return toRankedPage(await listQuery.execute(values));
   }
-  const stripQuery = filter
-    ? selectFiltered(database, and(isFeatured, filter))
-    : selectFeatured(database);
-  const [listRows, stripRows] = await Promise.all([
+  const [listRows, strip] = await Promise.all([
     listQuery.execute(values),
-    stripQuery.execute(values),
+    listFeaturedWorkouts(database, viewerUid, parameters),
   ]);
-  return { ...toRankedPage(listRows), featured: toRankedPage(stripRows).items };
+  return { ...toRankedPage(listRows), featured: strip.items, featuredCursor: strip.nextCursor };
 }
 
 export async function listFeaturedWorkouts(
   database: Database,
   viewerUid: string,
-  cursor = FIRST_CURSOR,
+  parameters: DiscoverParameters,
 ): Promise<Page<Workout>> {
-  return toRankedPage(await selectFeatured(database).execute({ viewerUid, ...cursor }));
+  const filter = buildFilterCondition(parameters);
+  const query = filter
+    ? selectFiltered(database, and(isFeatured, filter))
+    : selectFeatured(database);
+  return toRankedPage(await query.execute({ viewerUid, ...(parameters.cursor ?? FIRST_CURSOR) }));
 }
 
 export async function listCandidateWorkouts(

@@ -1,6 +1,5 @@
 import { DiscoverPageSchema, WorkoutPageSchema } from '../../../src/domain/responses';
 import type { App, ServerContext } from '../context';
-import { PageQuerySchema } from '../http/pagination';
 import { DiscoverQuerySchema } from './filters';
 import { listDiscoverWorkouts, listFeaturedWorkouts } from './queries';
 
@@ -21,9 +20,9 @@ export function registerDiscoverRoutes(app: App, { database }: ServerContext): v
     url: '/workouts/featured',
     schema: {
       summary: 'List featured workouts by save count',
-      querystring: PageQuerySchema,
+      querystring: DiscoverQuerySchema,
       response: { 200: WorkoutPageSchema },
     },
-    handler: ({ viewer, query }) => listFeaturedWorkouts(database, viewer.uid, query.cursor),
+    handler: ({ viewer, query }) => listFeaturedWorkouts(database, viewer.uid, query),
   });
 }

@@ -44,7 +44,7 @@ export function CandidateList() {
 export function FeaturedList() {
   return (
     <CuratorList<Workout>
-      query={useFeaturedInfiniteQuery()}
+      query={useFeaturedInfiniteQuery({})}
       renderCard={(workout) => <FeaturingCard workout={workout} />}
       emptyMessage={
         <StateMessage

@@ -77,7 +77,9 @@ export function DiscoverScreen() {
               <FailureNotice failure={list.failure} onRetry={list.retryRequest} />
             )}
             <ActiveFilterChips filters={filters} onChange={setFilters} />
-            {list.featured.length > 0 && <FeaturedStrip workouts={list.featured} />}
+            {list.featured.items.length > 0 && (
+              <FeaturedStrip firstPage={list.featured} searchQuery={list.searchQuery} />
+            )}
             {hasWorkouts && <Section title="Most saved" style={styles.gridTitle} />}
           </View>
         }

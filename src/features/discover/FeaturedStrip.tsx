@@ -3,18 +3,28 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useRef } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { DiscoverQuery } from '@/api/endpoints';
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
+import type { Page } from '@/domain/responses';
 import type { Workout } from '@/domain/workouts/workout';
 import { FeaturedCard } from '@/features/workout/FeaturedCard';
 import { SPACE } from '@/theme/tokens';
+
+import { useFeaturedPages } from './useFeaturedPages';
 
 const MAX_CARD_WIDTH = 320;
 const CARD_GAP = SPACE.md;
 /** Leaves the next card's edge in view, which shows that the strip scrolls. */
 const MIN_REMAINING_WIDTH = 56;
 
-export const FeaturedStrip = memo(function FeaturedStrip({ workouts }: { workouts: Workout[] }) {
+type FeaturedStripProps = { firstPage: Page<Workout>; searchQuery: DiscoverQuery };
+
+export const FeaturedStrip = memo(function FeaturedStrip({
+  firstPage,
+  searchQuery,
+}: FeaturedStripProps) {
+  const { workouts, fetchNextPage } = useFeaturedPages(firstPage, searchQuery);
   const listRef = useRef<FlatList<Workout>>(null);
   const offsetRef = useRef(0);
   const windowWidth = useWindowDimensions().width;
@@ -61,6 +71,8 @@ export const FeaturedStrip = memo(function FeaturedStrip({ workouts }: { workout
         getItemLayout={(_, index) => ({ index, length: interval, offset: interval * index })}
         initialNumToRender={2}
         windowSize={3}
+        onEndReached={fetchNextPage}
+        onEndReachedThreshold={2}
         snapToInterval={interval}
         decelerationRate="fast"
         keyboardShouldPersistTaps="handled"

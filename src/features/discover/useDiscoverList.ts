@@ -11,10 +11,8 @@ import { selectBlockedMembers } from '@/state/shares';
 import { selectIsOffline } from '@/state/sync';
 
 export function useDiscoverList(filters: TagFilters, searchText: string) {
-  const query = useDiscoverInfiniteQuery(
-    { ...filters, q: searchText },
-    { refetchCachedPages: false },
-  );
+  const searchQuery = useMemo(() => ({ ...filters, q: searchText }), [filters, searchText]);
+  const query = useDiscoverInfiniteQuery(searchQuery, { refetchCachedPages: false });
   const list = usePagedList(query);
   const isOffline = useAppSelector(selectIsOffline);
   const blockedMembers = useAppSelector(selectBlockedMembers);
@@ -27,10 +25,20 @@ export function useDiscoverList(filters: TagFilters, searchText: string) {
     const isListed = (workout: Workout) =>
       !blockedMembers.some(({ username }) => username === workout.ownerUsername);
     return {
-      featured: (data?.pages[0]?.featured ?? []).filter(isListed),
+      featured: {
+        items: (data?.pages[0]?.featured ?? []).filter(isListed),
+        nextCursor: data?.pages[0]?.featuredCursor ?? null,
+      },
       workouts: flattenPages(data).filter(isListed),
     };
   }, [blockedMembers, data]);
 
-  return { ...list, failure, featured, workouts, isLoaded: query.currentData !== undefined };
+  return {
+    ...list,
+    failure,
+    searchQuery,
+    featured,
+    workouts,
+    isLoaded: query.currentData !== undefined,
+  };
 }
