@@ -24,3 +24,6 @@ export const CONTENT_COLUMN = {
   maxWidth: SIZE.maxContentWidth,
   width: '100%',
 } as const;
+
+/** A cover's name, badge and save count would overlap at a larger text size. */
+export const MAX_COVER_FONT_SCALE = 1.4;

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
 import type { PaletteColor } from '@/theme/palettes';
-import { RADIUS, SPACE } from '@/theme/tokens';
+import { MAX_COVER_FONT_SCALE, RADIUS, SPACE } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
 import { Icon } from './Icon';
@@ -23,7 +23,12 @@ export function Badge({ label, icon, tone = 'neutral' }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: palette[background] }]}>
       {icon && <Icon icon={icon} size={14} color={foreground} />}
-      <Text variant="label" color={foreground} style={styles.label}>
+      <Text
+        variant="label"
+        color={foreground}
+        maxFontSizeMultiplier={tone === 'onCover' ? MAX_COVER_FONT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { createContext, useContext } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { createStylesHook } from '@/theme/createStylesHook';
@@ -16,6 +17,9 @@ const LABEL_COLORS = {
   plain: 'accentText',
   danger: 'danger',
 } satisfies Record<string, PaletteColor>;
+
+/** Limits how far the system's text size enlarges the labels of the buttons inside it. */
+export const MaxLabelScaleContext = createContext<number | undefined>(undefined);
 
 type ButtonProps = {
   label: string;
@@ -40,6 +44,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const palette = usePalette();
+  const maxLabelScale = useContext(MaxLabelScaleContext);
   const color = LABEL_COLORS[variant];
 
   function handlePress() {
@@ -59,7 +64,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-label="Working" color={palette[color]} />}
       {icon && !isLoading && <Icon icon={icon} color={color} />}
-      <Text variant="bodyStrong" color={color} style={styles.label}>
+      <Text
+        variant="bodyStrong"
+        color={color}
+        maxFontSizeMultiplier={maxLabelScale}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

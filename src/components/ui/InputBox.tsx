@@ -7,7 +7,7 @@ import {
   useContext,
   useState,
 } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SIZE, SPACE, TEXT_VARIANTS } from '@/theme/tokens';
@@ -88,5 +88,10 @@ const useStyles = createStylesHook((palette) => ({
     outlineWidth: 0,
     paddingHorizontal: 14,
   },
-  multiline: { minHeight: 96, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 96,
+    paddingVertical: SPACE.md,
+    textAlignVertical: 'top',
+    ...Platform.select<object>({ web: { fieldSizing: 'content' } }),
+  },
 }));

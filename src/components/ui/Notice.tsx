@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SPACE } from '@/theme/tokens';
@@ -10,6 +10,8 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+
+const MIN_BODY_WIDTH = 220;
 
 type NoticeProps = {
   message: string;
@@ -26,11 +28,12 @@ export function Notice({
   action,
 }: NoticeProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? message : undefined);
   return (
     <View role={isAlert ? 'alert' : undefined} style={styles.notice}>
-      <View style={styles.body}>
+      <View style={[styles.body, { flexBasis: MIN_BODY_WIDTH * fontScale }]}>
         <Icon icon={icon} color={tone === 'info' ? 'accentText' : tone} />
         <Text variant="detail" style={styles.message}>
           {message}
@@ -55,9 +58,9 @@ const useStyles = createStylesHook((palette) => ({
   },
   body: {
     alignItems: 'center',
-    flexBasis: 220,
     flexDirection: 'row',
     flexGrow: 1,
+    flexShrink: 1,
     gap: SPACE.md,
     padding: SPACE.md,
   },

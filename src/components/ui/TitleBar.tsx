@@ -5,11 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN, SIZE, SPACE } from '@/theme/tokens';
 
 import { goBack } from '../navigation/goBack';
+import { MaxLabelScaleContext } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 /** An element that every tab shows in its title bar, such as the sync status. */
 export const TabTitleStatusContext = createContext<ReactNode>(null);
+
+/** The title and the actions share one line. */
+const MAX_FONT_SCALE = 1.3;
 
 type TitleBarProps = { title: string; isTab: boolean; actions?: ReactNode; onBack?: () => void };
 
@@ -25,12 +29,13 @@ export function TitleBar({ title, isTab, actions, onBack = goBack }: TitleBarPro
         headingLevel={1}
         numberOfLines={1}
         adjustsFontSizeToFit={isTab}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.title, !isTab && styles.titleAfterButton]}
       >
         {title}
       </Text>
       {status}
-      {actions}
+      <MaxLabelScaleContext value={MAX_FONT_SCALE}>{actions}</MaxLabelScaleContext>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
@@ -15,6 +15,8 @@ import { SPACE } from '@/theme/tokens';
 
 import { ReasonSheet } from './ReasonSheet';
 import { useFeatureToggle } from './useFeatureToggle';
+
+const MIN_FACTS_WIDTH = 120;
 
 export function FeaturingCard({ workout }: { workout: Workout }) {
   const { isFeatured, isPending, toggleFeatured } = useFeatureToggle(workout);
@@ -105,11 +107,12 @@ type CuratorCardProps = {
 };
 
 function CuratorCard({ workout, summary, detail, children }: CuratorCardProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <RowGroup>
       <WorkoutRow workout={workout} caption={`@${workout.ownerUsername}`} />
       <View style={styles.footer}>
-        <View style={styles.facts}>
+        <View style={[styles.facts, { flexBasis: MIN_FACTS_WIDTH * fontScale }]}>
           <Text variant="detailStrong">{summary}</Text>
           <Text variant="detail" color="textSecondary">
             {detail}
@@ -131,6 +134,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
   },
-  facts: { flexBasis: 120, flexGrow: 1 },
+  facts: { flexGrow: 1, flexShrink: 1 },
   buttons: { flexDirection: 'row', gap: SPACE.sm },
 });

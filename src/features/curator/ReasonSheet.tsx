@@ -102,6 +102,12 @@ function ReasonForm({
 }
 
 const styles = StyleSheet.create({
-  option: { alignItems: 'center', flexDirection: 'row', gap: SPACE.md, minHeight: SIZE.control },
+  option: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACE.md,
+    minHeight: SIZE.control,
+    paddingVertical: SPACE.sm,
+  },
   label: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -12,8 +12,12 @@ import {
 } from '@/domain/labels';
 import { SPACE } from '@/theme/tokens';
 
+const MIN_FACT_WIDTH = 100;
+
 /** The body figure beside the exercise's muscles, equipment and level. */
 export function ExerciseOverview({ exercise }: { exercise: Exercise }) {
+  const { fontScale } = useWindowDimensions();
+  const factStyle = [styles.fact, { flexBasis: MIN_FACT_WIDTH * fontScale }];
   const [mainGroup, ...secondaryGroups] = exercise.muscleGroups;
   const facts = [
     ['Main muscle', MUSCLE_GROUP_NAMES[mainGroup]],
@@ -25,9 +29,9 @@ export function ExerciseOverview({ exercise }: { exercise: Exercise }) {
   return (
     <Card style={styles.card}>
       <MuscleFigure mainGroups={[mainGroup]} secondaryGroups={secondaryGroups} height={190} />
-      <View style={styles.facts}>
+      <View style={[styles.facts, factStyle]}>
         {facts.map(([label, value]) => (
-          <View key={label} style={styles.fact}>
+          <View key={label} style={factStyle}>
             <Text variant="caption" color="textSecondary">
               {label}
             </Text>
@@ -47,6 +51,6 @@ const styles = StyleSheet.create({
     gap: SPACE.lg,
     justifyContent: 'center',
   },
-  facts: { flexBasis: 100, flexDirection: 'row', flexGrow: 1, flexWrap: 'wrap', gap: SPACE.md },
-  fact: { flexBasis: 100, flexGrow: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  fact: { flexGrow: 1, flexShrink: 1 },
 });

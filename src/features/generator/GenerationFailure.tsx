@@ -1,3 +1,5 @@
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipGroup';
 import { Notice } from '@/components/ui/Notice';
@@ -5,11 +7,15 @@ import { Text } from '@/components/ui/Text';
 import { listRelaxations, type Relaxation } from '@/domain/generator/listRelaxations';
 import { GENERATION_FAILED_MESSAGE } from '@/domain/generator/request';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { SPACE } from '@/theme/tokens';
 
 import { requestDocument } from './documents';
 import { selectGeneratorInputs } from './selectors';
 import { allowExercises } from './resultThunks';
 import type { FailedGeneration } from './useGenerate';
+
+/** Keeps the Generate button under it on screen at a large text size. */
+const MAX_HEIGHT_RATIO = 0.35;
 
 type GenerationFailureProps = FailedGeneration & { onRetry: () => void };
 
@@ -20,6 +26,7 @@ export function GenerationFailure({
   onRetry,
 }: GenerationFailureProps) {
   const dispatch = useAppDispatch();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const inputs = useAppSelector(selectGeneratorInputs);
 
   function applyRelaxation(relaxation: Relaxation) {
@@ -29,7 +36,7 @@ export function GenerationFailure({
   }
 
   return (
-    <>
+    <ScrollView style={{ maxHeight }} contentContainerStyle={styles.content}>
       <Notice tone="danger" message={GENERATION_FAILED_MESSAGE} />
       {isCatalogueMissing ? (
         <Text variant="detail" color="textSecondary">
@@ -47,6 +54,8 @@ export function GenerationFailure({
           ))}
         </ChipRow>
       )}
-    </>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: SPACE.sm } });

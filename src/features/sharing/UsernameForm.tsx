@@ -68,6 +68,6 @@ export function UsernameForm({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  row: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   input: { flexBasis: 140, flexGrow: 1 },
 });

@@ -42,16 +42,18 @@ export const SetRow = memo(function SetRow({ setIndex, reps, isDone, exercise }:
           {exercise?.isPerSide && ' each side'}
         </Text>
       </View>
-      <SetRepsStepper setIndex={setIndex} reps={reps} isHold={isHold} />
-      <Touchable
-        role="checkbox"
-        aria-checked={isDone}
-        aria-label={`Set ${setIndex + 1}`}
-        onPress={toggleSet}
-        style={[styles.checkbox, isDone && styles.checked, guardStyle]}
-      >
-        <Icon icon={Check} size={26} color={isDone ? 'onAccent' : 'track'} />
-      </Touchable>
+      <View style={styles.controls}>
+        <SetRepsStepper setIndex={setIndex} reps={reps} isHold={isHold} />
+        <Touchable
+          role="checkbox"
+          aria-checked={isDone}
+          aria-label={`Set ${setIndex + 1}`}
+          onPress={toggleSet}
+          style={[styles.checkbox, isDone && styles.checked, guardStyle]}
+        >
+          <Icon icon={Check} size={26} color={isDone ? 'onAccent' : 'track'} />
+        </Touchable>
+      </View>
     </View>
   );
 });
@@ -68,6 +70,7 @@ const useStyles = createStylesHook((palette) => ({
   },
   doneRow: { backgroundColor: palette.accentSoft },
   labels: { flexGrow: 1 },
+  controls: { alignItems: 'center', flexDirection: 'row', gap: SPACE.sm },
   checkbox: {
     alignItems: 'center',
     borderColor: palette.outline,

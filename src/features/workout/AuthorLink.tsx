@@ -15,7 +15,7 @@ export function AuthorLink({
 }) {
   return (
     <Touchable onPress={() => router.navigate(`/u/${workout.ownerUsername}`)} style={styles.link}>
-      <Text variant="bodyStrong" color="accentText">
+      <Text variant="bodyStrong" color="accentText" style={styles.username}>
         @{workout.ownerUsername}
       </Text>
       {workout.ownerIsTrainer && <Badge icon={BadgeCheck} label="Trainer" />}
@@ -36,4 +36,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     rowGap: SPACE.xs,
   },
+  username: { maxWidth: '100%' },
 });

@@ -8,7 +8,7 @@ import { useOpenWorkout } from '@/components/workout/useOpenWorkout';
 import { WorkoutCover } from '@/components/workout/WorkoutCover';
 import { WorkoutStatusBadge } from '@/components/workout/WorkoutStatusBadge';
 import type { Workout } from '@/domain/workouts/workout';
-import { RADIUS, SPACE } from '@/theme/tokens';
+import { MAX_COVER_FONT_SCALE, RADIUS, SPACE } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
 import { TileAuthor } from './TileAuthor';
@@ -48,6 +48,7 @@ export const FeaturedCard = memo(function FeaturedCard({
                 variant="heading"
                 color={color}
                 numberOfLines={3}
+                maxFontSizeMultiplier={MAX_COVER_FONT_SCALE}
                 style={width >= MIN_LARGE_NAME_WIDTH && styles.largeName}
               >
                 {workout.name}

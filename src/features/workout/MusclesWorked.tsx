@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
@@ -16,8 +16,11 @@ import { selectExercisesById } from '@/state/catalogue';
 import { useAppSelector } from '@/state/hooks';
 import { SPACE } from '@/theme/tokens';
 
+const MIN_LEGEND_WIDTH = 80;
+
 /** The body figure with the main muscle groups highlighted, and the secondary ones dimmed. */
 export function MusclesWorked({ workout }: { workout: Workout }) {
+  const { fontScale } = useWindowDimensions();
   const exercisesById = useAppSelector(selectExercisesById);
   const exercises = lookUpExercises(workout.items, exercisesById);
   // The tag stands in until the catalogue has been downloaded.
@@ -28,7 +31,7 @@ export function MusclesWorked({ workout }: { workout: Workout }) {
     <Section title="Muscles worked">
       <Card style={styles.card}>
         <MuscleFigure mainGroups={mainGroups} secondaryGroups={secondaryGroups} height={150} />
-        <View style={styles.legend}>
+        <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
           <LegendEntry label="Mainly" groups={mainGroups} />
           {secondaryGroups.length > 0 && <LegendEntry label="Also" groups={secondaryGroups} />}
         </View>
@@ -49,6 +52,12 @@ function LegendEntry({ label, groups }: { label: string; groups: MuscleGroup[] }
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', flexDirection: 'row', gap: SPACE.lg },
-  legend: { flex: 1, gap: SPACE.md },
+  card: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.lg,
+    justifyContent: 'center',
+  },
+  legend: { flexGrow: 1, flexShrink: 1, gap: SPACE.md },
 });

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { formatCount } from '@/domain/text';
 import type { Workout } from '@/domain/workouts/workout';
 import { createStylesHook } from '@/theme/createStylesHook';
-import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
+import { MAX_COVER_FONT_SCALE, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import { useSaveToggle } from './useSaveToggle';
 
@@ -28,7 +28,7 @@ export function TileSaveButton({
   const pill = (
     <View style={[styles.pill, canSave && styles.unsaved, isSaved && styles.saved]}>
       <Icon icon={Bookmark} size={15} color={color} isFilled={isSaved} />
-      <Text variant="label" color={color}>
+      <Text variant="label" color={color} maxFontSizeMultiplier={MAX_COVER_FONT_SCALE}>
         {saveCount}
       </Text>
     </View>
