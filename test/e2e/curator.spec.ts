@@ -61,3 +61,23 @@ test('a trainer hides a reported workout, and its owner sees why', async ({
     getText(authorPage, /A trainer hid this workout.*Spam or advertising/),
   ).toBeVisible();
 });
+
+test('Unfeature, Dismiss and Restore each empty their list', async ({ page, backend }) => {
+  const { author, workout } = await createPublicWorkout(backend);
+  const hiddenWorkout = await postWorkout(author, { name: 'Hidden Day' });
+  const trainer = await backend.createMember('coach', { isTrainer: true });
+  await trainer.api.setFeatured(workout.id, true);
+  await trainer.api.reportWorkout(workout.id, 'unsafe');
+  await trainer.api.setHiddenReason(hiddenWorkout.id, 'unsafe');
+  await signIn(page, trainer, '/curator');
+
+  await page.getByRole('tab', { name: 'Featured' }).click();
+  await getButton(page, 'Unfeature').click();
+  await expect(getText(page, 'Nothing is featured')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Reported' }).click();
+  await getButton(page, 'Dismiss').click();
+  await expect(getButton(page, 'Dismiss')).toBeHidden();
+  await getButton(page, 'Restore').click();
+  await expect(getText(page, 'No open reports')).toBeVisible();
+});
