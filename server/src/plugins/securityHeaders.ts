@@ -1,5 +1,5 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 import type { App } from '../context';
 
@@ -14,7 +14,8 @@ export function registerSecurityHeaders(app: App): void {
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
   });
 
-  app.register(helmet, {
+  // Fastify's helmet plugin would parse these options again on every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       // The defaults upgrade requests to https, which breaks a server on a LAN.
       useDefaults: false,
@@ -38,4 +39,7 @@ export function registerSecurityHeaders(app: App): void {
     originAgentCluster: false,
     strictTransportSecurity: { includeSubDomains: false },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
 }
