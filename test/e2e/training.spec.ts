@@ -241,16 +241,3 @@ test('the screen stays awake only while Session is open', async ({ page, backend
   await getButton(page, 'Go back').click();
   await expect.poll(() => lockCount).toBe(0);
 });
-
-test('a session waits for the catalogue', async ({ page, context, backend }) => {
-  await context.route('**/exercises', (route) => route.fulfill({ status: 503 }));
-  const member = await backend.createMember('lifter');
-  await signIn(page, member, `/w/${(await postWorkout(member)).id}`);
-  await getButton(page, 'Start').click();
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await expect(getButton(page, 'Finish')).toBeHidden();
-
-  await context.unroute('**/exercises');
-
-  await expect(getButton(page, 'Tick set 1')).toBeVisible();
-});

@@ -9,8 +9,6 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { findUnfinishedRowIndex } from '@/domain/training/activeSession';
-import { CatalogueDownload } from '@/features/exercises/CatalogueDownload';
-import { selectCatalogue } from '@/state/catalogue';
 import { useAppSelector } from '@/state/hooks';
 
 import { activeSessionDocument } from './activeSessionDocument';
@@ -76,7 +74,6 @@ export function SessionScreen() {
   const { endedSession, finishSession, abandonSession } = useEndSession();
   const session = useAppSelector(activeSessionDocument.selectValue) ?? endedSession;
   const row = session?.rows[session.rowIndex];
-  const hasCatalogue = useAppSelector(selectCatalogue).length > 0;
 
   if (!session || !row) {
     return (
@@ -92,14 +89,6 @@ export function SessionScreen() {
     );
   }
 
-  // Without the catalogue, a hold would read as reps and Finish would record no muscle groups.
-  if (!hasCatalogue) {
-    return (
-      <Screen title={session.workoutName}>
-        <CatalogueDownload />
-      </Screen>
-    );
-  }
   return (
     <DisplayedSessionContext value={{ session, row }}>
       <SessionFrame
