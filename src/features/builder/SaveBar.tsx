@@ -1,9 +1,7 @@
-import { useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
 import { MuscleFigure } from '@/components/workout/MuscleFigure';
 import { formatCount } from '@/domain/text';
 import { listMainMuscleGroups, lookUpExercises } from '@/domain/workouts/deriveTags';
@@ -15,16 +13,8 @@ import { useDraftValue } from './draftDocument';
 
 type SaveBarProps = { isBusy: boolean; onSave: () => void };
 
-function SaveButton({ isBusy, onSave }: SaveBarProps) {
-  const { guardStyle } = useDoubleTapGuard({ isInitiallyBlocked: true });
-  return (
-    <Button label="Save" isLoading={isBusy} onPress={onSave} style={[styles.button, guardStyle]} />
-  );
-}
-
 /** Save, beside a summary of the rows that stays in view while they change. */
-export function SaveBar(props: SaveBarProps) {
-  const isFocused = useIsFocused();
+export function SaveBar({ isBusy, onSave }: SaveBarProps) {
   const rows = useDraftValue((draft) => draft.rows);
   const mainGroups = useDraftValue((draft, exercisesById) =>
     listMainMuscleGroups(lookUpExercises(draft.rows, exercisesById)),
@@ -43,8 +33,7 @@ export function SaveBar(props: SaveBarProps) {
           </View>
         </>
       )}
-      {/* Remounts on focus, so that a double tap on the picker's Done does not save. */}
-      <SaveButton key={String(isFocused)} {...props} />
+      <Button label="Save" isLoading={isBusy} onPress={onSave} style={styles.button} />
     </View>
   );
 }

@@ -20,8 +20,7 @@ export function WorkoutFooter({ workout, viewer }: { workout: Workout; viewer: U
   const { isSaved, toggleSave } = useSaveToggle(workout);
   const { openEditor } = useOpenBuilder();
   const startWorkout = useStartWorkout();
-  // The builder's Save button, which opens this screen, is at the same position.
-  const { guardStyle, blockTouches } = useDoubleTapGuard({ isInitiallyBlocked: true });
+  const { guardStyle, blockTouches } = useDoubleTapGuard();
 
   function handleSavePress() {
     blockTouches();
