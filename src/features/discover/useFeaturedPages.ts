@@ -4,8 +4,8 @@ import { useMemo, useState } from 'react';
 import type { DiscoverQuery } from '@/api/endpoints';
 import type { Page } from '@/domain/responses';
 import type { Workout } from '@/domain/workouts/workout';
-import { flattenPages } from '@/state/remotePages';
 import { useFeaturedInfiniteQuery } from '@/state/remoteApi';
+import { flattenPages } from '@/state/remotePages';
 
 /** Continues the strip's `firstPage`, which comes with Discover's own, when asked for more. */
 export function useFeaturedPages(firstPage: Page<Workout>, searchQuery: DiscoverQuery) {

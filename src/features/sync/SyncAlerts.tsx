@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { useToast } from '@/components/ui/ToastProvider';
@@ -7,6 +7,8 @@ import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { STORAGE_FULL_MESSAGE } from '@/state/outcome';
 import { selectRefusedWrites } from '@/state/pendingWrites';
 
+const SYNC_PATH = '/account/sync';
+
 /** Tells the member of a full disk or a newly refused write, on whichever screen is open. */
 export function SyncAlerts() {
   const dispatch = useAppDispatch();
@@ -14,6 +16,7 @@ export function SyncAlerts() {
   const isStorageFull = useAppSelector(selectIsStorageFull);
   const refusedCount = useAppSelector((state) => selectRefusedWrites(state).length);
   const previousRefusedCount = useRef(0);
+  const isSyncScreenOpen = usePathname() === SYNC_PATH;
 
   useEffect(() => {
     if (isStorageFull) {
@@ -23,14 +26,14 @@ export function SyncAlerts() {
   }, [dispatch, isStorageFull, showToast]);
 
   useEffect(() => {
-    if (refusedCount > previousRefusedCount.current) {
+    if (refusedCount > previousRefusedCount.current && !isSyncScreenOpen) {
       showToast({
         message: "A change couldn't sync",
-        action: { label: 'Review', onPress: () => router.navigate('/account/sync') },
+        action: { label: 'Review', onPress: () => router.navigate(SYNC_PATH) },
       });
     }
     previousRefusedCount.current = refusedCount;
-  }, [refusedCount, showToast]);
+  }, [isSyncScreenOpen, refusedCount, showToast]);
 
   return null;
 }
