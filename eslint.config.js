@@ -64,6 +64,11 @@ const importZones = [
     except: publicModules,
     message: 'This module is not listed in PUBLIC_MODULES_BY_FEATURE.',
   })),
+  {
+    target: './src/components/ui',
+    from: ['./src/state', './src/api', './src/components/requests'],
+    message: 'The UI kit takes its data as props.',
+  },
   { target: './src', from: './server', message: 'The app reaches the server only over HTTP.' },
   {
     target: './server',

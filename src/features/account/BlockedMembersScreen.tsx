@@ -1,6 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 
-import { AccountPlaceholder } from '@/components/ui/AccountPlaceholder';
+import { AccountPlaceholder } from '@/components/requests/AccountPlaceholder';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';

@@ -1,12 +1,12 @@
 import { goBack } from '@/components/navigation/goBack';
+import { FailureNotice } from '@/components/requests/FailureNotice';
+import { useSchemaForm } from '@/components/requests/useSchemaForm';
 import { Button } from '@/components/ui/Button';
 import { ControlledTextField } from '@/components/ui/ControlledTextField';
-import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/ToastProvider';
-import { useSchemaForm } from '@/components/ui/useSchemaForm';
 import { type PasswordChange, PasswordChangeSchema } from '@/domain/accounts/account';
 import { changeOwnPassword } from '@/state/auth';
 import { useAppDispatch } from '@/state/hooks';

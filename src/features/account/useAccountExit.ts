@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { useRunAction } from '@/components/requests/useRunAction';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
-import { useRunAction } from '@/components/ui/useRunAction';
 import { formatCount } from '@/domain/text';
 import { deleteOwnAccount, signOut } from '@/state/auth';
 import { useAppSelector } from '@/state/hooks';

@@ -1,5 +1,5 @@
+import { useMutationToast } from '@/components/requests/useMutationToast';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
-import { useMutationToast } from '@/components/ui/useMutationToast';
 import { useAppSelector } from '@/state/hooks';
 import { useSetBlockedMutation } from '@/state/remoteApi';
 import { selectBlockedMembers } from '@/state/shares';

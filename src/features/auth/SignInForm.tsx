@@ -1,8 +1,8 @@
+import { FailureNotice } from '@/components/requests/FailureNotice';
+import { useSchemaForm } from '@/components/requests/useSchemaForm';
 import { Button } from '@/components/ui/Button';
 import { ControlledTextField } from '@/components/ui/ControlledTextField';
-import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Text } from '@/components/ui/Text';
-import { useSchemaForm } from '@/components/ui/useSchemaForm';
 import { SignInSchema } from '@/domain/accounts/account';
 import { signIn } from '@/state/auth';
 import { selectServerInfo } from '@/state/device';

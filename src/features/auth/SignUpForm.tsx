@@ -1,10 +1,10 @@
 import { Link } from 'expo-router';
 
+import { FailureNotice } from '@/components/requests/FailureNotice';
+import { useSchemaForm } from '@/components/requests/useSchemaForm';
 import { Button } from '@/components/ui/Button';
 import { ControlledTextField } from '@/components/ui/ControlledTextField';
-import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Text } from '@/components/ui/Text';
-import { useSchemaForm } from '@/components/ui/useSchemaForm';
 import { SignUpSchema } from '@/domain/accounts/account';
 import { signUp } from '@/state/auth';
 import { useAppDispatch } from '@/state/hooks';

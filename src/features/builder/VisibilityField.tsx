@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useRunAction } from '@/components/requests/useRunAction';
 import { RowGroup } from '@/components/ui/Card';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useRunAction } from '@/components/ui/useRunAction';
 import { isDraftPublic } from '@/domain/builder/draft';
 import { selectUser, setProfilePublic } from '@/state/auth';
 import { useAppSelector } from '@/state/hooks';

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { goBack } from '@/components/navigation/goBack';
+import { useRunAction } from '@/components/requests/useRunAction';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
 import { useToast } from '@/components/ui/ToastProvider';
-import { useRunAction } from '@/components/ui/useRunAction';
 import { EMPTY_DRAFT } from '@/domain/builder/draft';
 import { changesFeaturedContent } from '@/domain/workouts/content';
 import type { Workout, WorkoutContent } from '@/domain/workouts/workout';

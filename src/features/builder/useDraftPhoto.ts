@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useRunAction } from '@/components/ui/useRunAction';
+import { useRunAction } from '@/components/requests/useRunAction';
 import { useServices } from '@/services/ServicesContext';
 import type { PhotoPickResult, PhotoSource } from '@/services/types';
 import { storeDraftPhoto } from '@/state/draftPhotos';

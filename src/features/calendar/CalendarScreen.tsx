@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
+import { useAccountRefresh } from '@/components/requests/useAccountRefresh';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { useAccountRefresh } from '@/components/ui/useAccountRefresh';
 import { offsetMonth } from '@/domain/calendar/localDate';
 import { isCalendarDate } from '@/domain/sessions/completedSession';
 import { getMonthBucket } from '@/domain/sync/partition';

@@ -1,7 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
+import { useRunAction } from '@/components/requests/useRunAction';
 import { Notice } from '@/components/ui/Notice';
-import { useRunAction } from '@/components/ui/useRunAction';
 import { OFFLINE_MESSAGE } from '@/domain/errors';
 import { useAppSelector } from '@/state/hooks';
 import { refreshAccount, selectIsOffline } from '@/state/sync';

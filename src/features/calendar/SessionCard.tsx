@@ -1,18 +1,18 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 
+import { useRunAction } from '@/components/requests/useRunAction';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useRunAction } from '@/components/ui/useRunAction';
 import { formatElapsedTime } from '@/domain/calendar/dateLabels';
 import { listPerformedExercises } from '@/domain/calendar/history';
 import { getExerciseName } from '@/domain/exercises/exercise';
 import { MUSCLE_GROUP_NAMES } from '@/domain/labels';
-import { formatCount } from '@/domain/text';
 import type { CompletedSession } from '@/domain/sessions/completedSession';
+import { formatCount } from '@/domain/text';
 import { formatSetScheme } from '@/domain/workouts/setScheme';
 import { selectExercisesById } from '@/state/catalogue';
 import { useAppSelector } from '@/state/hooks';

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useMutationToast } from '@/components/requests/useMutationToast';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useMutationToast } from '@/components/ui/useMutationToast';
 import { WorkoutRow } from '@/components/workout/WorkoutRow';
 import type { ReportedWorkout } from '@/domain/responses';
 import { formatCount } from '@/domain/text';

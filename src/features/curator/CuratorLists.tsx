@@ -3,13 +3,13 @@ import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FailureMessage } from '@/components/ui/FailureMessage';
-import { FailureNotice } from '@/components/ui/FailureNotice';
-import { NextPageStatus } from '@/components/ui/NextPageStatus';
+import { FailureMessage } from '@/components/requests/FailureMessage';
+import { FailureNotice } from '@/components/requests/FailureNotice';
+import { NextPageStatus } from '@/components/requests/NextPageStatus';
+import { type InfiniteQuery, usePagedList } from '@/components/requests/usePagedList';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { type InfiniteQuery, usePagedList } from '@/components/ui/usePagedList';
 import type { Page, ReportedWorkout } from '@/domain/responses';
 import { MIN_CANDIDATE_SAVE_COUNT } from '@/domain/workouts/popularity';
 import type { Workout } from '@/domain/workouts/workout';

@@ -4,15 +4,15 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 
+import { FailureNotice } from '@/components/requests/FailureNotice';
+import { useSchemaForm } from '@/components/requests/useSchemaForm';
 import { Button } from '@/components/ui/Button';
-import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/ToastProvider';
 import { Touchable } from '@/components/ui/Touchable';
-import { useSchemaForm } from '@/components/ui/useSchemaForm';
 import {
   REPORT_REASON_NAMES,
   REPORT_REASON_VALUES,

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import { useMutationToast } from '@/components/requests/useMutationToast';
+import { useRunAction } from '@/components/requests/useRunAction';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
-import { useMutationToast } from '@/components/ui/useMutationToast';
-import { useRunAction } from '@/components/ui/useRunAction';
 import type { Workout } from '@/domain/workouts/workout';
 import { selectUser, setProfilePublic } from '@/state/auth';
 import { useAppSelector } from '@/state/hooks';

@@ -3,8 +3,8 @@ import Compass from 'lucide-react-native/icons/compass';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet, View } from 'react-native';
 
+import { FailureMessage } from '@/components/requests/FailureMessage';
 import { Button } from '@/components/ui/Button';
-import { FailureMessage } from '@/components/ui/FailureMessage';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useOpenBuilder } from '@/features/builder/useOpenBuilder';

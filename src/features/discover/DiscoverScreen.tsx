@@ -3,9 +3,9 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { FailureNotice } from '@/components/ui/FailureNotice';
+import { FailureNotice } from '@/components/requests/FailureNotice';
+import { NextPageStatus } from '@/components/requests/NextPageStatus';
 import { IconButton } from '@/components/ui/IconButton';
-import { NextPageStatus } from '@/components/ui/NextPageStatus';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { ActiveFilterChips } from '@/components/workout/ActiveFilterChips';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { OFFLINE_FAILURE } from '@/api/RequestError';
-import { usePagedList } from '@/components/ui/usePagedList';
+import { usePagedList } from '@/components/requests/usePagedList';
 import type { TagFilters } from '@/domain/filters';
 import type { Workout } from '@/domain/workouts/workout';
 import { useAppSelector } from '@/state/hooks';

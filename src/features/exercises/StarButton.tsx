@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 
+import { useRunAction } from '@/components/requests/useRunAction';
 import { IconButton } from '@/components/ui/IconButton';
-import { useRunAction } from '@/components/ui/useRunAction';
 import type { Exercise } from '@/domain/exercises/exercise';
 import { useAppSelector } from '@/state/hooks';
 import { selectStarredExerciseIds, setExerciseStarred } from '@/state/stars';

@@ -1,8 +1,8 @@
+import { useRunAction } from '@/components/requests/useRunAction';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useRunAction } from '@/components/ui/useRunAction';
 import { getExerciseName } from '@/domain/exercises/exercise';
 import { selectExercisesById } from '@/state/catalogue';
 import { useAppSelector } from '@/state/hooks';

@@ -2,11 +2,11 @@ import { Redirect, router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 
+import { useRunAction } from '@/components/requests/useRunAction';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useToast } from '@/components/ui/ToastProvider';
-import { useRunAction } from '@/components/ui/useRunAction';
 import { WORKOUT_REMOVED_MESSAGE } from '@/domain/errors';
 import { isSameContent } from '@/domain/workouts/content';
 import { useAppSelector } from '@/state/hooks';

@@ -2,7 +2,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet, View } from 'react-native';
 
-import { AccountPlaceholder } from '@/components/ui/AccountPlaceholder';
+import { AccountPlaceholder } from '@/components/requests/AccountPlaceholder';
 import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';

@@ -3,11 +3,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { useRunAction } from '@/components/requests/useRunAction';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import { useRunAction } from '@/components/ui/useRunAction';
 import { ROW_COVER_SIZE, WorkoutRow } from '@/components/workout/WorkoutRow';
 import type { LibraryEntry } from '@/domain/library/listLibrarySections';
 import { formatCount } from '@/domain/text';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
+import { useAccountRefresh } from '@/components/requests/useAccountRefresh';
 import { RowGroupItem } from '@/components/ui/Card';
 import { ScreenList } from '@/components/ui/ScreenList';
-import { useAccountRefresh } from '@/components/ui/useAccountRefresh';
 import { matchesExerciseFilters } from '@/domain/filters';
 import { CatalogueDownload } from '@/features/exercises/CatalogueDownload';
 import { CatalogueRow } from '@/features/exercises/CatalogueRow';

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAccountRefresh } from '@/components/requests/useAccountRefresh';
 import { RowGroupItem } from '@/components/ui/Card';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { Text } from '@/components/ui/Text';
-import { useAccountRefresh } from '@/components/ui/useAccountRefresh';
 import {
   type LibraryEntry,
   type LibrarySection,

@@ -3,11 +3,11 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 
+import { useRunAction } from '@/components/requests/useRunAction';
 import { RowGroup } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { useRunAction } from '@/components/ui/useRunAction';
 import type { ReceivedShare } from '@/domain/library/records';
 import { useBlockToggle } from '@/features/account/useBlockToggle';
 import { dismissShare } from '@/state/shares';

@@ -5,14 +5,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet, View } from 'react-native';
 
+import { FailureMessage } from '@/components/requests/FailureMessage';
+import { FailureNotice } from '@/components/requests/FailureNotice';
+import { NextPageStatus } from '@/components/requests/NextPageStatus';
+import { type PagedList, usePagedList } from '@/components/requests/usePagedList';
 import { Button } from '@/components/ui/Button';
-import { FailureMessage } from '@/components/ui/FailureMessage';
-import { FailureNotice } from '@/components/ui/FailureNotice';
-import { NextPageStatus } from '@/components/ui/NextPageStatus';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { type PagedList, usePagedList } from '@/components/ui/usePagedList';
 import { useBlockToggle } from '@/features/account/useBlockToggle';
 import { WorkoutGrid, WorkoutGridSkeleton } from '@/features/workout/WorkoutGrid';
 import { selectUser } from '@/state/auth';

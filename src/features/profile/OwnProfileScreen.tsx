@@ -4,14 +4,14 @@ import Flame from 'lucide-react-native/icons/flame';
 import Settings from 'lucide-react-native/icons/settings';
 import { StyleSheet, View } from 'react-native';
 
-import { AccountPlaceholder } from '@/components/ui/AccountPlaceholder';
+import { AccountPlaceholder } from '@/components/requests/AccountPlaceholder';
+import { useAccountRefresh } from '@/components/requests/useAccountRefresh';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { useAccountRefresh } from '@/components/ui/useAccountRefresh';
 import type { User } from '@/domain/accounts/account';
 import { useOpenBuilder } from '@/features/builder/useOpenBuilder';
 import { UsernameForm } from '@/features/sharing/UsernameForm';

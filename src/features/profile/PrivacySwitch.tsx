@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useStore } from 'react-redux';
 
+import { useRunAction } from '@/components/requests/useRunAction';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useRunAction } from '@/components/ui/useRunAction';
 import { formatCount } from '@/domain/text';
 import { setProfilePublic } from '@/state/auth';
 import type { RootState } from '@/state/store';

@@ -3,11 +3,11 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 
+import { useSchemaForm } from '@/components/requests/useSchemaForm';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { InputBox } from '@/components/ui/InputBox';
-import { useSchemaForm } from '@/components/ui/useSchemaForm';
 import { UsernameSchema } from '@/domain/accounts/account';
 import type { Outcome } from '@/state/outcome';
 import { SPACE } from '@/theme/tokens';

@@ -2,6 +2,8 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
+import { useAccountRefresh } from '@/components/requests/useAccountRefresh';
+import { useRunAction } from '@/components/requests/useRunAction';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -10,8 +12,6 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { useAccountRefresh } from '@/components/ui/useAccountRefresh';
-import { useRunAction } from '@/components/ui/useRunAction';
 import { formatCount } from '@/domain/text';
 import { useAppSelector } from '@/state/hooks';
 import {

@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 
+import { FailureNotice } from '@/components/requests/FailureNotice';
+import { useRunAction } from '@/components/requests/useRunAction';
+import { useSchemaForm } from '@/components/requests/useSchemaForm';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
 import { ControlledTextField } from '@/components/ui/ControlledTextField';
-import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Text } from '@/components/ui/Text';
-import { useRunAction } from '@/components/ui/useRunAction';
-import { useSchemaForm } from '@/components/ui/useSchemaForm';
 import { WorkoutNameSchema } from '@/domain/workouts/workout';
 import { useAppDispatch } from '@/state/hooks';
 import type { selectRefusedWrites } from '@/state/pendingWrites';

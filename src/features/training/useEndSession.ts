@@ -3,8 +3,8 @@ import { useCallback, useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { goBack } from '@/components/navigation/goBack';
+import { useRunAction } from '@/components/requests/useRunAction';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
-import { useRunAction } from '@/components/ui/useRunAction';
 import { formatCount } from '@/domain/text';
 import { type ActiveSession, countSets } from '@/domain/training/activeSession';
 import type { RootState } from '@/state/store';

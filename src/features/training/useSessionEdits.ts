@@ -2,7 +2,7 @@ import { impactAsync } from 'expo-haptics';
 import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useRunAction } from '@/components/ui/useRunAction';
+import { useRunAction } from '@/components/requests/useRunAction';
 import {
   type ActiveSession,
   changeSetReps,

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useStore } from 'react-redux';
 
+import { useRunAction } from '@/components/requests/useRunAction';
 import { useConfirm } from '@/components/ui/ConfirmProvider';
-import { useRunAction } from '@/components/ui/useRunAction';
 import {
   countSets,
   createActiveSession,

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { StyleSheet, View } from 'react-native';
 
+import { FailureMessage } from '@/components/requests/FailureMessage';
 import { Button } from '@/components/ui/Button';
-import { FailureMessage } from '@/components/ui/FailureMessage';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { WORKOUT_REMOVED_MESSAGE } from '@/domain/errors';

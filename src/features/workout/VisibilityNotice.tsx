@@ -1,7 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 
+import { useRunAction } from '@/components/requests/useRunAction';
 import { Notice } from '@/components/ui/Notice';
-import { useRunAction } from '@/components/ui/useRunAction';
 import type { User } from '@/domain/accounts/account';
 import { REPORT_REASON_NAMES } from '@/domain/workouts/report';
 import type { Workout } from '@/domain/workouts/workout';

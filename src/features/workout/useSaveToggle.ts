@@ -1,4 +1,4 @@
-import { useRunAction } from '@/components/ui/useRunAction';
+import { useRunAction } from '@/components/requests/useRunAction';
 import { getWorkoutPermissions } from '@/domain/workouts/permissions';
 import type { Workout } from '@/domain/workouts/workout';
 import { selectUser } from '@/state/auth';

@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import type { ActionFailure } from '@/state/outcome';
 
-import { Notice } from './Notice';
+import { Notice } from '../ui/Notice';
 
 const RETRYABLE_CODES: ActionFailure['code'][] = ['offline', 'timeout', 'unavailable', 'internal'];
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/theme/tokens';
 
-import { Button } from './Button';
+import { Button } from '../ui/Button';
 import { FailureNotice } from './FailureNotice';
 import type { PagedList } from './usePagedList';
 

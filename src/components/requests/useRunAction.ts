@@ -4,7 +4,7 @@ import { useAppDispatch } from '@/state/hooks';
 import type { Outcome } from '@/state/outcome';
 import type { AppThunk } from '@/state/store';
 
-import { useToast } from './ToastProvider';
+import { useToast } from '../ui/ToastProvider';
 
 /** Returns a function that dispatches a thunk and shows its failure, if any, as a toast. */
 export function useRunAction() {

@@ -3,8 +3,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import type { ActionFailure } from '@/state/outcome';
 
-import { Button } from './Button';
-import { StateMessage } from './StateMessage';
+import { Button } from '../ui/Button';
+import { StateMessage } from '../ui/StateMessage';
 
 type FailureMessageProps = { failure: ActionFailure; onRetry: () => void };
 

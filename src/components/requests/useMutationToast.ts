@@ -1,6 +1,6 @@
 import { toActionFailure, type RemoteError } from '@/state/remoteErrors';
 
-import { useToast } from './ToastProvider';
+import { useToast } from '../ui/ToastProvider';
 
 /** Returns a function that shows a mutation's failure, or else `successMessage`, as a toast. */
 export function useMutationToast() {
