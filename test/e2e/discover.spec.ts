@@ -39,17 +39,20 @@ function readTileNames(page: Page): Promise<string[]> {
 async function scrollThroughTiles(page: Page, names: string[]): Promise<string[][]> {
   const snapshots: string[][] = [];
   await expect(async () => {
-    snapshots.push(await readTileNames(page));
+    const mountedNames = await readTileNames(page);
+    snapshots.push(mountedNames);
     const seenNames = new Set(snapshots.flat());
     const unseenIndex = names.findIndex((name) => !seenNames.has(name));
-    if (unseenIndex > 0) {
-      // The alignment alternates, so that each step emits a scroll event.
-      await getTiles(page, names[unseenIndex - 1]).evaluateAll(
-        ([tile], isOddStep) => tile?.scrollIntoView({ block: isOddStep ? 'center' : 'start' }),
-        snapshots.length % 2 === 1,
-      );
-    }
+    const passedNames = unseenIndex < 0 ? names : names.slice(0, unseenIndex);
+    // The list may mount tiles ahead and unmount them again, so the target is a mounted one.
+    const targetName = passedNames.findLast((name) => mountedNames.includes(name));
+    // The alignment alternates, so that each step emits a scroll event.
+    await getTiles(page, targetName ?? mountedNames[0]).evaluateAll(
+      ([tile], isOddStep) => tile?.scrollIntoView({ block: isOddStep ? 'center' : 'start' }),
+      snapshots.length % 2 === 1,
+    );
     expect(unseenIndex).toBe(-1);
+    expect(await getTiles(page, names.at(-1)).count()).toBe(1);
   }).toPass({ intervals: [30] });
   return snapshots;
 }
