@@ -1,7 +1,11 @@
 // The first installation downloads and compiles every script, so it waits for the first screen.
 const REGISTRATION_DELAY_MS = 2000;
 
-// Browsers offer service workers only on https and loopback.
-window.addEventListener('load', () => {
-  setTimeout(() => navigator.serviceWorker?.register('/sw.js'), REGISTRATION_DELAY_MS);
-});
+function registerServiceWorker() {
+  // Browsers offer service workers only on https and loopback.
+  navigator.serviceWorker?.register('/sw.js');
+}
+
+window.addEventListener('load', () => setTimeout(registerServiceWorker, REGISTRATION_DELAY_MS));
+// Typing shows that the first screen is ready.
+window.addEventListener('input', registerServiceWorker, { once: true });
