@@ -4,7 +4,7 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 import { generateSW } from 'workbox-build';
 
-import { PROJECT_ROOT, runExpo } from './runExpo';
+import { PROJECT_ROOT, runExpoExport } from './runExpo';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'dist/web');
 
@@ -41,7 +41,7 @@ async function writeCompressedCopies(): Promise<void> {
 }
 
 async function buildWeb(): Promise<void> {
-  await runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY], {
+  await runExpoExport(['--platform', 'web', '--output-dir', OUTPUT_DIRECTORY], {
     BUILD_TARGET: 'web',
   });
   await writeServiceWorker();

@@ -1,8 +1,10 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '..');
+const MAX_WORKER_COUNT = 8;
 
 /** Starts the Expo CLI, which needs no Expo account or service for this project. */
 export function spawnExpo(args: string[], env: Record<string, string>): ChildProcess {
@@ -13,9 +15,18 @@ export function spawnExpo(args: string[], env: Record<string, string>): ChildPro
   });
 }
 
-export async function runExpo(args: string[], env: Record<string, string>): Promise<void> {
-  const [exitCode] = await once(spawnExpo(args, env), 'exit');
+export async function runExpoExport(
+  args: string[],
+  env: Record<string, string> = {},
+): Promise<void> {
+  // By default Metro compiles on one of two cores.
+  const exportArgs = [
+    'export',
+    `--max-workers=${Math.min(availableParallelism(), MAX_WORKER_COUNT)}`,
+    ...args,
+  ];
+  const [exitCode] = await once(spawnExpo(exportArgs, env), 'exit');
   if (exitCode !== 0) {
-    throw new Error(`expo ${args.join(' ')} exited with code ${exitCode}`);
+    throw new Error(`expo ${exportArgs.join(' ')} exited with code ${exitCode}`);
   }
 }
