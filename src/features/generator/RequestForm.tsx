@@ -33,7 +33,7 @@ function MuscleGroupsField() {
   const captions = useLastTrainedCaptions();
   const hasHistory = Object.keys(captions).length > 0;
   return (
-    <Field label="Muscle groups" annotation={hasHistory ? 'and when last trained' : undefined}>
+    <Field label="Muscle groups" annotation={hasHistory ? 'Last trained' : undefined}>
       <MuscleGroupChoice
         values={muscleGroups}
         captions={captions}
