@@ -31,3 +31,9 @@ export const connectivity: Connectivity = {
 if (Platform.OS === 'ios') {
   connectivity.subscribeToForeground(() => void NetInfo.refresh());
 }
+
+// In Chromium, NetInfo listens only to `navigator.connection`, which can miss a change.
+if (Platform.OS === 'web') {
+  window.addEventListener('online', () => void NetInfo.refresh());
+  window.addEventListener('offline', () => void NetInfo.refresh());
+}
