@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support/fixtures';
+import { expect, OFFLINE_TEST, test } from './support/fixtures';
 import {
   expectNoAxeViolations,
   getButton,
@@ -89,17 +89,19 @@ test('sign-in without a network says so', async ({ page, context }) => {
   await expect(getText(page, "You're offline")).toBeVisible();
 });
 
-test('a member starts signed in without a network', async ({ page, member: _member }) => {
-  await goOffline(page);
+test(
+  'a member starts signed in without a network',
+  OFFLINE_TEST,
+  async ({ page, member: _member }) => {
+    await goOffline(page);
 
-  await page.reload();
+    await page.reload();
 
-  await expect(getHeading(page, 'Discover')).toBeVisible();
-});
+    await expect(getHeading(page, 'Discover')).toBeVisible();
+  },
+);
 
 test.describe('with a request that hangs', () => {
-  test.use({ serviceWorkers: 'block' });
-
   test('sign-in times out after 15 s, and Retry signs in', async ({ page, backend }) => {
     const { email, password } = await backend.createMember('sam');
     await page.clock.install();

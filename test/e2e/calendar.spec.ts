@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildSessionInput, fetchCollection } from '../stand-ins/records';
 import { type Backend, postWorkout } from './support/backend';
 import { getDay, getDaysWithDot, getSessionCards, getWeekSummaryRows } from './support/calendar';
-import { expect, test } from './support/fixtures';
+import { expect, OFFLINE_TEST, test } from './support/fixtures';
 import {
   getButton,
   getText,
@@ -45,21 +45,25 @@ test('a week that spans two months counts both', async ({ page, backend }) => {
   await expect(getWeekSummaryRows(page).first()).toHaveText(/Chest\s*2 sets/);
 });
 
-test('an evicted month says so offline, and loads on reconnect', async ({ page, backend }) => {
-  await openCalendar(page, backend, ['2026-04-15', '2026-05-15', '2026-06-15']);
-  await goOffline(page);
-  await page.evaluate(() => {
-    const aprilKeys = Object.keys(localStorage).filter((key) => key.endsWith('sessions/2026-04'));
-    aprilKeys.forEach((key) => localStorage.removeItem(key));
-  });
-  await page.reload();
-  await getButton(page, 'Previous month').click({ clickCount: 2 });
+test(
+  'an evicted month says so offline, and loads on reconnect',
+  OFFLINE_TEST,
+  async ({ page, backend }) => {
+    await openCalendar(page, backend, ['2026-04-15', '2026-05-15', '2026-06-15']);
+    await goOffline(page);
+    await page.evaluate(() => {
+      const aprilKeys = Object.keys(localStorage).filter((key) => key.endsWith('sessions/2026-04'));
+      aprilKeys.forEach((key) => localStorage.removeItem(key));
+    });
+    await page.reload();
+    await getButton(page, 'Previous month').click({ clickCount: 2 });
 
-  await expect(getText(page, /this month isn't on this device/)).toBeVisible();
-  await expect(getText(page, 'No workouts on this day.')).toBeHidden();
-  await goOnline(page);
-  await expect(getDaysWithDot(page)).toHaveAccessibleName('15 April 2026, 1 session');
-});
+    await expect(getText(page, /this month isn't on this device/)).toBeVisible();
+    await expect(getText(page, 'No workouts on this day.')).toBeHidden();
+    await goOnline(page);
+    await expect(getDaysWithDot(page)).toHaveAccessibleName('15 April 2026, 1 session');
+  },
+);
 
 test('deleting a session removes its dot and its record', async ({ page, backend }) => {
   const member = await openCalendar(page, backend, ['2026-06-16']);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { type Backend, postWorkout } from './support/backend';
-import { expect, test } from './support/fixtures';
+import { expect, OFFLINE_TEST, test } from './support/fixtures';
 import {
   expectNoAxeViolations,
   getButton,
@@ -70,23 +70,23 @@ test('Discover says when nothing is public, and Refresh finds a new workout', as
   await expect(getTiles(page, 'Push Day')).toBeVisible();
 });
 
-test('Discover says that it is offline, and recovers by itself', async ({
-  page,
-  backend,
-  member: _member,
-}) => {
-  await goOffline(page);
-  await page.reload();
-  await expect(getText(page, "You're offline")).toBeVisible();
-  await createPublicWorkout(backend);
+test(
+  'Discover says that it is offline, and recovers by itself',
+  OFFLINE_TEST,
+  async ({ page, backend, member: _member }) => {
+    await goOffline(page);
+    await page.reload();
+    await expect(getText(page, "You're offline")).toBeVisible();
+    await createPublicWorkout(backend);
 
-  await goOnline(page);
+    await goOnline(page);
 
-  await expect(getTiles(page, 'Push Day')).toBeVisible();
-  await expect(getText(page, "You're offline")).toBeHidden();
-});
+    await expect(getTiles(page, 'Push Day')).toBeVisible();
+    await expect(getText(page, "You're offline")).toBeHidden();
+  },
+);
 
-test('saving from a tile does not wait for the server', async ({ page, backend }) => {
+test('saving from a tile does not wait for the server', OFFLINE_TEST, async ({ page, backend }) => {
   await createPublicWorkout(backend);
   await signIn(page, await backend.createMember('viewer'));
   await getTiles(page, 'Push Day').waitFor();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { type Backend, postWorkout } from './support/backend';
-import { expect, test } from './support/fixtures';
+import { expect, OFFLINE_TEST, test } from './support/fixtures';
 import {
   expectNoAxeViolations,
   getButton,
@@ -145,7 +145,7 @@ test('a double tap on Generate opens the result once', async ({ page, backend })
   await expect(page).toHaveURL('/generate');
 });
 
-test('a workout is generated offline after a restart', async ({ page, backend }) => {
+test('a workout is generated offline after a restart', OFFLINE_TEST, async ({ page, backend }) => {
   await openGenerator(page, backend);
   await goOffline(page);
   await page.reload();
@@ -184,18 +184,22 @@ test.describe('featured matches', () => {
     await expect(getHeading(page, BUILT_NAME)).toBeVisible();
   });
 
-  test("show as a trainer's pick, with the author and near misses", async ({ page, backend }) => {
-    await featureChestWorkouts(backend);
-    await openGenerator(page, backend);
-    await goOffline(page);
+  test(
+    "show as a trainer's pick, with the author and near misses",
+    OFFLINE_TEST,
+    async ({ page, backend }) => {
+      await featureChestWorkouts(backend);
+      await openGenerator(page, backend);
+      await goOffline(page);
 
-    await generateChestWorkout(page);
+      await generateChestWorkout(page);
 
-    await expect(getText(page, "Trainer's pick · 1 save")).toBeVisible();
-    await expect(getButton(page, /^@coach/)).toBeVisible();
-    await expect(getButton(page, /^Quick Chest/)).toBeVisible();
-    await expectNoAxeViolations(page);
-  });
+      await expect(getText(page, "Trainer's pick · 1 save")).toBeVisible();
+      await expect(getButton(page, /^@coach/)).toBeVisible();
+      await expect(getButton(page, /^Quick Chest/)).toBeVisible();
+      await expectNoAxeViolations(page);
+    },
+  );
 
   test('are saved as themselves, not as a copy', async ({ page, backend }) => {
     const { trainer, classic } = await featureChestWorkouts(backend);
@@ -207,7 +211,7 @@ test.describe('featured matches', () => {
     await expect.poll(async () => (await trainer.api.getWorkout(classic.id)).saveCount).toBe(2);
   });
 
-  test('go at the refresh after they are unfeatured', async ({ page, backend }) => {
+  test('go at the refresh after they are unfeatured', OFFLINE_TEST, async ({ page, backend }) => {
     const { trainer, classic } = await featureChestWorkouts(backend);
     await openGenerator(page, backend);
     await goOffline(page);

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { createJpegBlob, drawImage } from '../support/images';
 import type { Member } from './support/backend';
 import { fillAllButDuration, getOpenWorkoutId, openEditor } from './support/builderSteps';
-import { expect, test } from './support/fixtures';
+import { expect, OFFLINE_TEST, test } from './support/fixtures';
 import { getButton, getRadio, getText, goOffline, goOnline, signIn } from './support/steps';
 
 async function choosePhoto(page: Page, buffer: Buffer, format: string) {
@@ -103,28 +103,28 @@ test('removing the photo removes it from the server', async ({ page, member }) =
   await expect.poll(() => member.api.getWorkout(id)).toMatchObject({ photoPath: null });
 });
 
-test('a workout and photo made offline reach a second device after a restart', async ({
-  page,
-  member,
-  openSecondDevice,
-}) => {
-  await goOffline(page);
-  await page.goto('/builder');
-  await choosePhoto(page, await drawImage({ width: 800, height: 600 }).jpeg().toBuffer(), 'jpeg');
-  await expectCoverWidth(page, 800);
-  await fillAllButDuration(page, 'Basement Session');
-  await getRadio(page, '15 min').click();
-  await getButton(page, 'Save').click();
-  await expect(page).toHaveURL(/\/w\//);
-  const workoutId = getOpenWorkoutId(page);
+test(
+  'a workout and photo made offline reach a second device after a restart',
+  OFFLINE_TEST,
+  async ({ page, member, openSecondDevice }) => {
+    await goOffline(page);
+    await page.goto('/builder');
+    await choosePhoto(page, await drawImage({ width: 800, height: 600 }).jpeg().toBuffer(), 'jpeg');
+    await expectCoverWidth(page, 800);
+    await fillAllButDuration(page, 'Basement Session');
+    await getRadio(page, '15 min').click();
+    await getButton(page, 'Save').click();
+    await expect(page).toHaveURL(/\/w\//);
+    const workoutId = getOpenWorkoutId(page);
 
-  await page.reload();
-  await expectCoverWidth(page, 800);
-  await goOnline(page);
-  await downloadPhoto(page, member, workoutId);
+    await page.reload();
+    await expectCoverWidth(page, 800);
+    await goOnline(page);
+    await downloadPhoto(page, member, workoutId);
 
-  const secondDevice = await openSecondDevice();
-  await signIn(secondDevice, member, `/w/${workoutId}`);
-  await expect(getText(secondDevice, 'Basement Session')).toBeVisible();
-  await expectCoverWidth(secondDevice, 800);
-});
+    const secondDevice = await openSecondDevice();
+    await signIn(secondDevice, member, `/w/${workoutId}`);
+    await expect(getText(secondDevice, 'Basement Session')).toBeVisible();
+    await expectCoverWidth(secondDevice, 800);
+  },
+);

@@ -1,5 +1,5 @@
 import { postWorkout } from './support/backend';
-import { expect, test } from './support/fixtures';
+import { expect, OFFLINE_TEST, test } from './support/fixtures';
 import {
   expectNoAxeViolations,
   getButton,
@@ -78,7 +78,7 @@ test('a workout sent to a username lands in "Shared with you"', async ({
 test.describe('with PUBLIC_URL set', () => {
   test.use({ serverSettings: { PUBLIC_URL: 'http://setfolk.example' } });
 
-  test('a workout has a link only once it has synced', async ({ page, backend }) => {
+  test('a workout has a link only once it has synced', OFFLINE_TEST, async ({ page, backend }) => {
     const { author, workout } = await createPublicWorkout(backend);
     await signIn(page, author, `/w/${workout.id}`);
     await getButton(page, 'Make a copy').click();

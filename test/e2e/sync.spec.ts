@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { pickWorkoutContent } from '@/domain/workouts/content';
 
 import { type Backend, postWorkout } from './support/backend';
-import { expect, test } from './support/fixtures';
+import { expect, OFFLINE_TEST, test } from './support/fixtures';
 import {
   expectNoAxeViolations,
   getButton,
@@ -30,7 +30,7 @@ async function renameWorkoutOffline(page: Page, backend: Backend, name: string) 
   return { member, workout, readServerName };
 }
 
-test('a mark shows a waiting change until it is sent', async ({ page, backend }) => {
+test('a mark shows a waiting change until it is sent', OFFLINE_TEST, async ({ page, backend }) => {
   await renameWorkoutOffline(page, backend, 'Renamed');
   await getButton(page, '1 change waiting to sync').click();
   await expect(getText(page, 'Renamed')).toBeVisible();
@@ -40,52 +40,64 @@ test('a mark shows a waiting change until it is sent', async ({ page, backend })
   await expect(getText(page, 'Everything is synced')).toBeVisible();
 });
 
-test('a name taken on another device asks for a new name', async ({ page, backend }) => {
-  const { member, readServerName } = await renameWorkoutOffline(page, backend, 'Legs');
-  await postWorkout(member, { name: 'LEGS' });
-  await goOnline(page);
-  await getButton(page, 'Sync needs your attention').click();
-  await getInput(page, 'New name').fill('Legs B');
-  await expectNoAxeViolations(page);
+test(
+  'a name taken on another device asks for a new name',
+  OFFLINE_TEST,
+  async ({ page, backend }) => {
+    const { member, readServerName } = await renameWorkoutOffline(page, backend, 'Legs');
+    await postWorkout(member, { name: 'LEGS' });
+    await goOnline(page);
+    await getButton(page, 'Sync needs your attention').click();
+    await getInput(page, 'New name').fill('Legs B');
+    await expectNoAxeViolations(page);
 
-  await getButton(page, 'Rename and sync').click();
+    await getButton(page, 'Rename and sync').click();
 
-  await expect.poll(readServerName).toBe('Legs B');
-});
+    await expect.poll(readServerName).toBe('Legs B');
+  },
+);
 
-test('an edit that conflicts with another can be kept as a copy', async ({ page, backend }) => {
-  const { member, workout } = await renameWorkoutOffline(page, backend, 'From Phone');
-  await member.api.updateWorkout(workout.id, {
-    ...pickWorkoutContent(workout),
-    updatedAt: workout.updatedAt,
-    name: 'From Tablet',
-  });
-  await goOnline(page);
-  await getButton(page, 'Sync needs your attention').click();
+test(
+  'an edit that conflicts with another can be kept as a copy',
+  OFFLINE_TEST,
+  async ({ page, backend }) => {
+    const { member, workout } = await renameWorkoutOffline(page, backend, 'From Phone');
+    await member.api.updateWorkout(workout.id, {
+      ...pickWorkoutContent(workout),
+      updatedAt: workout.updatedAt,
+      name: 'From Tablet',
+    });
+    await goOnline(page);
+    await getButton(page, 'Sync needs your attention').click();
 
-  await getButton(page, 'Keep mine as a copy').click();
+    await getButton(page, 'Keep mine as a copy').click();
 
-  await expect(getText(page, 'Everything is synced')).toBeVisible();
-  await page.goBack();
-  await openTab(page, 'Library');
-  await expect(getText(page, /^From (Phone|Tablet)$/)).toHaveCount(2);
-});
+    await expect(getText(page, 'Everything is synced')).toBeVisible();
+    await page.goBack();
+    await openTab(page, 'Library');
+    await expect(getText(page, /^From (Phone|Tablet)$/)).toHaveCount(2);
+  },
+);
 
-test('a revoked token asks for sign-in and keeps the queue', async ({ page, backend }) => {
-  const { member, readServerName } = await renameWorkoutOffline(page, backend, 'Renamed');
-  await member.api.changePassword({
-    currentPassword: member.password,
-    newPassword: 'a brand new one',
-  });
-  await goOnline(page);
-  await expect(getText(page, /^Please sign in again/)).toBeVisible();
+test(
+  'a revoked token asks for sign-in and keeps the queue',
+  OFFLINE_TEST,
+  async ({ page, backend }) => {
+    const { member, readServerName } = await renameWorkoutOffline(page, backend, 'Renamed');
+    await member.api.changePassword({
+      currentPassword: member.password,
+      newPassword: 'a brand new one',
+    });
+    await goOnline(page);
+    await expect(getText(page, /^Please sign in again/)).toBeVisible();
 
-  await signIn(page, { email: member.email, password: 'a brand new one' });
+    await signIn(page, { email: member.email, password: 'a brand new one' });
 
-  await expect.poll(readServerName).toBe('Renamed');
-});
+    await expect.poll(readServerName).toBe('Renamed');
+  },
+);
 
-test('signing out with a change waiting says so first', async ({ page, backend }) => {
+test('signing out with a change waiting says so first', OFFLINE_TEST, async ({ page, backend }) => {
   await renameWorkoutOffline(page, backend, 'Renamed');
   await page.goto('/account');
 
@@ -94,27 +106,26 @@ test('signing out with a change waiting says so first', async ({ page, backend }
   await expect(page.getByRole('dialog', { name: '1 change not synced yet' })).toBeVisible();
 });
 
-test("two browser tabs keep each other's offline writes", async ({
-  page,
-  context,
-  member,
-  openSecondDevice,
-}) => {
-  await goOffline(page);
-  const otherTab = await context.newPage();
-  await page.goto('/exercise/plank');
-  await otherTab.goto('/exercise/push-up');
-  await getButton(page, 'Star Plank').click();
-  await getButton(otherTab, 'Star Push-Up').click();
-  await expect(getButton(otherTab, 'Unstar Push-Up')).toBeVisible();
-  await otherTab.close();
+test(
+  "two browser tabs keep each other's offline writes",
+  OFFLINE_TEST,
+  async ({ page, context, member, openSecondDevice }) => {
+    await goOffline(page);
+    const otherTab = await context.newPage();
+    await page.goto('/exercise/plank');
+    await otherTab.goto('/exercise/push-up');
+    await getButton(page, 'Star Plank').click();
+    await getButton(otherTab, 'Star Push-Up').click();
+    await expect(getButton(otherTab, 'Unstar Push-Up')).toBeVisible();
+    await otherTab.close();
 
-  await goOnline(page);
+    await goOnline(page);
 
-  await page.goto('/account/sync');
-  await expect(getText(page, 'Everything is synced')).toBeVisible();
-  const secondDevice = await openSecondDevice();
-  await signIn(secondDevice, member, '/library');
-  await secondDevice.getByRole('tab', { name: 'Exercises' }).click();
-  await expect(getText(secondDevice, /^(Push-Up|Plank)$/)).toHaveCount(2);
-});
+    await page.goto('/account/sync');
+    await expect(getText(page, 'Everything is synced')).toBeVisible();
+    const secondDevice = await openSecondDevice();
+    await signIn(secondDevice, member, '/library');
+    await secondDevice.getByRole('tab', { name: 'Exercises' }).click();
+    await expect(getText(secondDevice, /^(Push-Up|Plank)$/)).toHaveCount(2);
+  },
+);

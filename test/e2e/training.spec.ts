@@ -5,7 +5,7 @@ import type { WorkoutContent } from '@/domain/workouts/workout';
 import { fetchCollection } from '../stand-ins/records';
 import { type Backend, postWorkout } from './support/backend';
 import { getDaysWithDot, getSessionCards } from './support/calendar';
-import { expect, test } from './support/fixtures';
+import { expect, OFFLINE_TEST, test } from './support/fixtures';
 import {
   expectNoAxeViolations,
   getButton,
@@ -55,31 +55,35 @@ test('Acceptance check 9: Calendar entry', async ({ page, backend }) => {
   await expectNoAxeViolations(page);
 });
 
-test('Acceptance check 10: Offline session', async ({ page, backend, openSecondDevice }) => {
-  const author = await backend.createMember('author', { isPublic: true });
-  const member = await backend.createMember('lifter');
-  const workout = await postWorkout(author, { items: [PLANK] });
-  await member.api.saveWorkout(workout.id);
-  await signIn(page, member, '/library');
-  await expect(getText(page, 'Push Day')).toBeVisible();
+test(
+  'Acceptance check 10: Offline session',
+  OFFLINE_TEST,
+  async ({ page, backend, openSecondDevice }) => {
+    const author = await backend.createMember('author', { isPublic: true });
+    const member = await backend.createMember('lifter');
+    const workout = await postWorkout(author, { items: [PLANK] });
+    await member.api.saveWorkout(workout.id);
+    await signIn(page, member, '/library');
+    await expect(getText(page, 'Push Day')).toBeVisible();
 
-  await goOffline(page);
-  await page.reload();
-  await getText(page, 'Push Day').click();
-  await getButton(page, 'Start').click();
-  await tickSets(page, 1);
-  await getButton(page, 'Finish').click();
-  await expect(getSessionCards(page)).toContainText('Push Day');
-  await page.reload();
-  await expect(getSessionCards(page)).toContainText('Push Day');
-  expect(await fetchCollection(member.api, 'sessions')).toHaveLength(0);
+    await goOffline(page);
+    await page.reload();
+    await getText(page, 'Push Day').click();
+    await getButton(page, 'Start').click();
+    await tickSets(page, 1);
+    await getButton(page, 'Finish').click();
+    await expect(getSessionCards(page)).toContainText('Push Day');
+    await page.reload();
+    await expect(getSessionCards(page)).toContainText('Push Day');
+    expect(await fetchCollection(member.api, 'sessions')).toHaveLength(0);
 
-  await goOnline(page);
-  await expect.poll(() => fetchCollection(member.api, 'sessions')).toHaveLength(1);
-  const secondDevice = await openSecondDevice();
-  await signIn(secondDevice, member, page.url());
-  await expect(getSessionCards(secondDevice)).toContainText('Push Day');
-});
+    await goOnline(page);
+    await expect.poll(() => fetchCollection(member.api, 'sessions')).toHaveLength(1);
+    const secondDevice = await openSecondDevice();
+    await signIn(secondDevice, member, page.url());
+    await expect(getSessionCards(secondDevice)).toContainText('Push Day');
+  },
+);
 
 test('5 exercises of 3 sets take 17 taps: Start, 15 ticks and Finish', async ({
   page,

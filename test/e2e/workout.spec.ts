@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { postWorkout } from './support/backend';
-import { expect, test } from './support/fixtures';
+import { expect, OFFLINE_TEST, test } from './support/fixtures';
 import {
   expectNoAxeViolations,
   getButton,
@@ -15,7 +15,7 @@ import {
 } from './support/steps';
 import { createPublicWorkout, getTiles } from './support/workoutSteps';
 
-test('a workout opens from its tile without a network', async ({ page, backend }) => {
+test('a workout opens from its tile without a network', OFFLINE_TEST, async ({ page, backend }) => {
   await createPublicWorkout(backend);
   await signIn(page, await backend.createMember('viewer'));
   await getTiles(page, 'Push Day').waitFor();
@@ -28,18 +28,22 @@ test('a workout opens from its tile without a network', async ({ page, backend }
   await expectNoAxeViolations(page);
 });
 
-test('an own workout shows an edit that has not synced', async ({ page, backend }) => {
-  const { author } = await createPublicWorkout(backend);
-  await signIn(page, author);
-  await getTiles(page, 'Push Day').click();
-  await goOffline(page);
+test(
+  'an own workout shows an edit that has not synced',
+  OFFLINE_TEST,
+  async ({ page, backend }) => {
+    const { author } = await createPublicWorkout(backend);
+    await signIn(page, author);
+    await getTiles(page, 'Push Day').click();
+    await goOffline(page);
 
-  await getButton(page, 'Edit').click();
-  await getInput(page, 'Name').fill('Press Day');
-  await getButton(page, 'Save').click();
+    await getButton(page, 'Edit').click();
+    await getInput(page, 'Name').fill('Press Day');
+    await getButton(page, 'Save').click();
 
-  await expect(getHeading(page, 'Press Day')).toBeVisible();
-});
+    await expect(getHeading(page, 'Press Day')).toBeVisible();
+  },
+);
 
 test('a deleted, unknown or malformed id shows that the workout was removed', async ({
   page,

@@ -10,9 +10,9 @@ import { type Backend, type Member, startBackend } from './backend';
 import { signIn } from './steps';
 
 type Fixtures = {
-  /** Server settings, for `test.use`. */
-  serverSettings: Record<string, string>;
-  /** A server and a database for this test alone. */
+  /** Set with `test.use` to start a separate server with these settings. */
+  serverSettings: Record<string, string> | undefined;
+  /** The real server, with no accounts and no workouts. */
   backend: Backend;
   /** The private member "lifter", signed in on `page`. */
   member: Member;
@@ -21,6 +21,11 @@ type Fixtures = {
   /** Console errors and uncaught exceptions of every device; any fails the test. */
   consoleErrors: string[];
 };
+
+type WorkerFixtures = { sharedBackend: Backend };
+
+/** Marks a test that calls `goOffline`. Other tests skip the service worker's costly installation. */
+export const OFFLINE_TEST = { tag: '@offline' };
 
 function collectErrors(context: BrowserContext, errors: string[]): void {
   context.on('weberror', (webError) => errors.push(String(webError.error())));
@@ -32,12 +37,22 @@ function collectErrors(context: BrowserContext, errors: string[]): void {
   });
 }
 
-export const test = baseTest.extend<Fixtures>({
-  serverSettings: [{}, { option: true }],
-  backend: async ({ serverSettings }, use) => {
-    const backend = await startBackend(serverSettings);
-    await use(backend);
-    await backend.close();
+async function runWithBackend(
+  settings: Record<string, string>,
+  callback: (backend: Backend) => Promise<void>,
+): Promise<void> {
+  const backend = await startBackend(settings);
+  await callback(backend);
+  await backend.close();
+}
+
+export const test = baseTest.extend<Fixtures, WorkerFixtures>({
+  serviceWorkers: ({}, use, { tags }) => use(tags.includes(OFFLINE_TEST.tag) ? 'allow' : 'block'),
+  serverSettings: [undefined, { option: true }],
+  sharedBackend: [({}, use) => runWithBackend({}, use), { scope: 'worker' }],
+  backend: async ({ serverSettings, sharedBackend }, use) => {
+    await sharedBackend.database.$client`delete from users`;
+    await (serverSettings ? runWithBackend(serverSettings, use) : use(sharedBackend));
   },
   baseURL: ({ backend }, use) => use(backend.url),
   consoleErrors: [
