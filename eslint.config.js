@@ -144,7 +144,10 @@ module.exports = defineConfig([
     files: ['app.config.ts', '{server,scripts,bench,test}/**'],
     rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
-  // Playwright fixtures receive a callback named `use`, which is not a React hook.
-  { files: ['test/e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // A Playwright fixture must destructure its first parameter, and its `use` is not a React hook.
+  {
+    files: ['test/e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);
