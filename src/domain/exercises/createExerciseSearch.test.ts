@@ -75,6 +75,8 @@ const FIRST_HIT_CASES: Record<string, [query: string, expectedId: string][]> = {
     ['Bench Press - Close Grip (Barbell)', 'close-grip-barbell-bench-press'],
     ['Lat Pulldown - Underhand (Cable)', 'reverse-grip-lat-pulldown'],
     ['Cable Front Lat Pulldown (Close Grip)', 'close-grip-lat-pulldown'],
+    ['Kettlebell Swing One Hand', 'single-arm-kettlebell-swing'],
+    ['Push Up Close Hands', 'close-grip-push-up'],
     ['resistance band curl', 'band-curl'],
   ],
   'equipment that the movement has no variant for': [

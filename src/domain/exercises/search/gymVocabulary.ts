@@ -32,6 +32,8 @@ export const SYNONYMS: ReadonlyMap<string, string> = new Map(
     flye: 'fly',
     gm: 'good morning',
     ham: 'hamstring',
+    hand: 'arm',
+    handed: 'arm',
     inclined: 'incline',
     kb: 'kettlebell',
     laying: 'lying',
