@@ -8,7 +8,7 @@ import { ScreenBottomSpacer } from './Screen';
 
 // With FlashList's default, a row that is inserted at the top would be scrolled out of view.
 const NO_POSITION_ANCHOR = { disabled: true };
-const DRAW_DISTANCE = 250;
+export const DRAW_DISTANCE = 250;
 const OFFSCREEN_ROW_DELAY_MS = 100;
 
 /** Returns 0 until the first rows have been painted, so that they do not wait for off-screen rows. */

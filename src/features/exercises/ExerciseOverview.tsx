@@ -1,8 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
-import { MuscleFigure } from '@/components/workout/MuscleFigure';
+import { FigureCard, FigureFact } from '@/components/workout/FigureCard';
 import { type Exercise, getExerciseDifficulty } from '@/domain/exercises/exercise';
 import {
   DIFFICULTY_NAMES,
@@ -20,37 +18,24 @@ export function ExerciseOverview({ exercise }: { exercise: Exercise }) {
   const factStyle = [styles.fact, { flexBasis: MIN_FACT_WIDTH * fontScale }];
   const [mainGroup, ...secondaryGroups] = exercise.muscleGroups;
   const facts = [
-    ['Main muscle', MUSCLE_GROUP_NAMES[mainGroup]],
-    ['Also works', formatMuscleGroups(secondaryGroups)],
-    ['Equipment', formatEquipmentList(exercise.equipment)],
-    ['Level', DIFFICULTY_NAMES[getExerciseDifficulty(exercise)]],
-  ].filter(([, value]) => value !== '');
+    { label: 'Main muscle', value: MUSCLE_GROUP_NAMES[mainGroup] },
+    { label: 'Also works', value: formatMuscleGroups(secondaryGroups) },
+    { label: 'Equipment', value: formatEquipmentList(exercise.equipment) },
+    { label: 'Level', value: DIFFICULTY_NAMES[getExerciseDifficulty(exercise)] },
+  ].filter(({ value }) => value !== '');
 
   return (
-    <Card style={styles.card}>
-      <MuscleFigure mainGroups={[mainGroup]} secondaryGroups={secondaryGroups} height={190} />
+    <FigureCard mainGroups={[mainGroup]} secondaryGroups={secondaryGroups} height={190}>
       <View style={[styles.facts, factStyle]}>
-        {facts.map(([label, value]) => (
-          <View key={label} style={factStyle}>
-            <Text variant="caption" color="textSecondary">
-              {label}
-            </Text>
-            <Text variant="detailStrong">{value}</Text>
-          </View>
+        {facts.map((fact) => (
+          <FigureFact key={fact.label} {...fact} style={factStyle} />
         ))}
       </View>
-    </Card>
+    </FigureCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACE.lg,
-    justifyContent: 'center',
-  },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
   fact: { flexGrow: 1, flexShrink: 1 },
 });

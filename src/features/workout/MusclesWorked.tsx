@@ -1,11 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
-import { MuscleFigure } from '@/components/workout/MuscleFigure';
+import { FigureCard, FigureFact } from '@/components/workout/FigureCard';
 import { formatMuscleGroups } from '@/domain/labels';
-import type { MuscleGroup } from '@/domain/tags';
 import {
   listMainMuscleGroups,
   listSecondaryMuscleGroups,
@@ -29,35 +26,18 @@ export function MusclesWorked({ workout }: { workout: Workout }) {
 
   return (
     <Section title="Muscles worked">
-      <Card style={styles.card}>
-        <MuscleFigure mainGroups={mainGroups} secondaryGroups={secondaryGroups} height={150} />
+      <FigureCard mainGroups={mainGroups} secondaryGroups={secondaryGroups} height={150}>
         <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
-          <LegendEntry label="Mainly" groups={mainGroups} />
-          {secondaryGroups.length > 0 && <LegendEntry label="Also" groups={secondaryGroups} />}
+          <FigureFact label="Mainly" value={formatMuscleGroups(mainGroups)} />
+          {secondaryGroups.length > 0 && (
+            <FigureFact label="Also" value={formatMuscleGroups(secondaryGroups)} />
+          )}
         </View>
-      </Card>
+      </FigureCard>
     </Section>
   );
 }
 
-function LegendEntry({ label, groups }: { label: string; groups: MuscleGroup[] }) {
-  return (
-    <View>
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
-      <Text variant="detailStrong">{formatMuscleGroups(groups)}</Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  card: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACE.lg,
-    justifyContent: 'center',
-  },
   legend: { flexGrow: 1, flexShrink: 1, gap: SPACE.md },
 });

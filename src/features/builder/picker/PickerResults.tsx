@@ -2,14 +2,12 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { ScreenList } from '@/components/ui/ScreenList';
+import { DRAW_DISTANCE, ScreenList } from '@/components/ui/ScreenList';
 import { Text } from '@/components/ui/Text';
 import type { PickerEntry } from '@/domain/builder/pickerSections';
 import { SPACE } from '@/theme/tokens';
 
 import { type PickAction, PickerResultRow } from './PickerResultRow';
-
-const SCROLLED_DRAW_DISTANCE = 250;
 
 type PickerResultsProps = PickAction & { entries: PickerEntry[]; emptyMessage: ReactElement };
 
@@ -53,7 +51,7 @@ export function PickerResults({
       data={entries}
       renderItem={renderEntry}
       // Until the list is scrolled, a key press renders only the visible rows.
-      drawDistance={scrolledEntries ? SCROLLED_DRAW_DISTANCE : 0}
+      drawDistance={scrolledEntries ? DRAW_DISTANCE : 0}
       onScroll={() => setScrolledEntries(entries)}
       // The web would also blur the field for a mouse wheel.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
